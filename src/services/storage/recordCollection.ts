@@ -1,0 +1,68 @@
+import { z, type ZodType } from 'zod';
+import type { KeyValueStorage } from '../../types/platform';
+import { createStoredValue, type StoredValue } from './storedValue';
+
+export interface RecordCollection<Item> {
+  /** In insertion order. Includes the ids of invalid records, whose files must be kept. */
+  getIds(): string[];
+  /** Undefined for a missing or invalid record. */
+  read(id: string): Item | undefined;
+  /** The valid records among `ids`, or in the whole collection. */
+  readMany(ids?: string[]): Item[];
+  save(item: Item): void;
+  remove(...ids: string[]): void;
+}
+
+// One predicate costs far less than a schema per element on a long index.
+const indexSchema = z.custom<string[]>(
+  value => Array.isArray(value) && value.every(id => typeof id === 'string'),
+);
+
+/** Stores each record under `<name>/<id>` and their order under `index/<name>`. Reads nothing until asked. */
+export function createRecordCollection<Item extends { id: string }>(
+  storage: KeyValueStorage,
+  name: string,
+  schema: ZodType<Item>,
+): RecordCollection<Item> {
+  const keyPrefix = `${name}/`;
+  const indexKey = `index/${name}`;
+  const index = createStoredValue(storage, indexKey, indexSchema);
+
+  function getRecord(id: string): StoredValue<Item> {
+    return createStoredValue(storage, keyPrefix + id, schema);
+  }
+
+  function scanIds(): string[] {
+    const keys = storage.getAllKeys().filter(key => key.startsWith(keyPrefix));
+    return keys.map(key => key.slice(keyPrefix.length)).sort();
+  }
+
+  function getIds(): string[] {
+    return storage.getString(indexKey) === undefined
+      ? []
+      : (index.read() ?? scanIds());
+  }
+
+  return {
+    getIds,
+    read: id => getRecord(id).read(),
+    readMany: (ids = getIds()) => ids.flatMap(id => getRecord(id).read() ?? []),
+    save(item) {
+      // The index is written first: an id without a record is skipped, while a record without an id is lost.
+      if (storage.getString(keyPrefix + item.id) === undefined) {
+        index.write([...getIds().filter(id => id !== item.id), item.id]);
+      }
+      getRecord(item.id).write(item);
+    },
+    remove(...ids) {
+      const removedIds = new Set(ids);
+      const remainingIds = getIds().filter(id => !removedIds.has(id));
+      ids.forEach(id => getRecord(id).remove());
+      if (remainingIds.length > 0) {
+        index.write(remainingIds);
+      } else {
+        index.remove();
+      }
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import type { ZodType } from 'zod';
+import type { KeyValueStorage } from '../../types/platform';
+
+export interface StoredValue<Value> {
+  /** Undefined when the key is missing or its content fails the schema. */
+  read(): Value | undefined;
+  write(value: Value): void;
+  remove(): void;
+}
+
+function parseJson<Value>(
+  json: string | undefined,
+  schema: ZodType<Value>,
+): Value | undefined {
+  try {
+    return json === undefined ? undefined : schema.parse(JSON.parse(json));
+  } catch {
+    return undefined;
+  }
+}
+
+/** Copies invalid content to the first free `invalid/<n>/<key>`, so that a write cannot destroy it. */
+function preserveInvalidContent(
+  storage: KeyValueStorage,
+  key: string,
+  content: string,
+): void {
+  let copyIndex = 0;
+  while (storage.getString(`invalid/${copyIndex}/${key}`) !== undefined) {
+    copyIndex += 1;
+  }
+  storage.setString(`invalid/${copyIndex}/${key}`, content);
+}
+
+/** One JSON record under one key, validated on every read. */
+export function createStoredValue<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: ZodType<Value>,
+): StoredValue<Value> {
+  return {
+    read: () => parseJson(storage.getString(key), schema),
+    write(value) {
+      const content = storage.getString(key);
+      if (content !== undefined && parseJson(content, schema) === undefined) {
+        preserveInvalidContent(storage, key, content);
+      }
+      storage.setString(key, JSON.stringify(value));
+    },
+    remove: () => storage.remove(key),
+  };
+}

@@ -1,0 +1,31 @@
+import type { Unsubscribe } from '../types/platform';
+
+/** Calls `listener` when `signal` aborts, or at once when it already has. */
+export function subscribeToAbort(
+  signal: AbortSignal | undefined,
+  listener: () => void,
+): Unsubscribe {
+  if (signal?.aborted) {
+    listener();
+  } else {
+    signal?.addEventListener('abort', listener);
+  }
+  return () => signal?.removeEventListener('abort', listener);
+}
+
+/** Resolves after `durationMs`, or earlier when `signal` aborts. */
+export function waitForTimeout(
+  durationMs: number,
+  signal?: AbortSignal,
+): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(() => {
+      unsubscribe();
+      resolve();
+    }, durationMs);
+    const unsubscribe = subscribeToAbort(signal, () => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
