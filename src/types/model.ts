@@ -30,6 +30,22 @@ export const modelFileSchema = z.object({
 });
 export type ModelFile = z.infer<typeof modelFileSchema>;
 
+/** Lists the projector and the drafter of a model whose catalog entry cannot. */
+export const manifestReferenceSchema = z.object({
+  urls: z.array(z.string()),
+  sha256: z.string(),
+});
+export type ManifestReference = z.infer<typeof manifestReferenceSchema>;
+
+export const downloadRequestSchema = z.object({
+  /** `queued` includes the running download. `interrupted` resumes on reconnect, foreground and launch. */
+  phase: z.enum(['queued', 'paused', 'interrupted']),
+  isMeteredAllowed: z.boolean(),
+  /** Adds the manifest's files to a ready model, which a cancellation or a failure restores. */
+  isSupplement: z.boolean(),
+});
+export type DownloadRequest = z.infer<typeof downloadRequestSchema>;
+
 export const modelSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -55,5 +71,26 @@ export const modelSchema = z.object({
   /** Sampling values that the model's publisher recommends. */
   recommendedParams: generationParamsSchema.partial().optional(),
   license: z.string().optional(),
+  licenseUrl: z.string().optional(),
+  description: z.string().optional(),
+  manifest: manifestReferenceSchema.optional(),
+  /** Present in the state `downloading`. */
+  download: downloadRequestSchema.optional(),
+  /** Why the download failed, or why the app paused it. */
+  error: z
+    .object({
+      code: z.string(),
+      values: z.record(z.string(), z.union([z.string(), z.number()])),
+    })
+    .optional(),
 });
 export type Model = z.infer<typeof modelSchema>;
+
+/** The progress of the running download. It is held in memory only. */
+export interface Transfer {
+  modelId: string;
+  phase: 'receiving' | 'retrying' | 'verifying';
+  receivedBytes: number;
+  /** Absent until enough bytes have arrived to measure it. */
+  bytesPerSec?: number;
+}
