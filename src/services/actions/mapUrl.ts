@@ -1,0 +1,14 @@
+import type { DeviceInformation } from '../../types/platform';
+
+export function createMapUrl(
+  query: string,
+  platform: DeviceInformation['platform'],
+): string {
+  // In a geo: URI, unescaped parentheses mark a label instead of search text.
+  const encodedQuery = encodeURIComponent(query.trim())
+    .replaceAll('(', '%28')
+    .replaceAll(')', '%29');
+  return platform === 'ios'
+    ? `https://maps.apple.com/?q=${encodedQuery}`
+    : `geo:0,0?q=${encodedQuery}`;
+}
