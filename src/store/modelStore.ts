@@ -1,28 +1,42 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import {
-  createCatalogModel,
-  validateCatalog,
-} from '../services/models/catalog';
+import { removeOrphanFiles } from '../services/models/modelFiles';
 import { mergeModels } from '../services/models/modelList';
 import { createModelRecords } from '../services/models/modelRecords';
-import type { Model } from '../types/model';
+import { createCatalogSlice } from './model/catalogSlice';
+import { createDownloadSlice } from './model/downloadSlice';
+import { createImportSlice } from './model/importSlice';
+import type { ModelState } from './model/modelState';
 import type { StoreContext } from './storeContext';
 
-export interface ModelState {
-  models: Model[];
-}
+export type { ModelState };
 
-export function createModelStore({
-  services,
-}: StoreContext): StoreApi<ModelState> {
-  const addedAt = new Date(services.clock.getTime()).toISOString();
-  const catalogModels = validateCatalog(services.config.bundledCatalog).map(
-    entry => createCatalogModel(entry, addedAt),
+export function createModelStore(context: StoreContext): StoreApi<ModelState> {
+  const { storage, fileSystem } = context.services;
+  const records = createModelRecords(storage);
+  const store = createStore<ModelState>((set, _get, api) => {
+    const catalog = createCatalogSlice(context, set);
+    return {
+      ...catalog,
+      ...createDownloadSlice(context, records, api),
+      ...createImportSlice(context, records, api),
+      models: mergeModels(records.getAll(), catalog.catalogModels),
+    };
+  });
+
+  function updateModels(): void {
+    store.setState(({ catalogModels }) => ({
+      models: mergeModels(records.getAll(), catalogModels),
+    }));
+  }
+
+  records.subscribe(updateModels);
+  store.subscribe((state, previousState) => {
+    if (state.catalogModels !== previousState.catalogModels) {
+      updateModels();
+    }
+  });
+  removeOrphanFiles(fileSystem, records.getIds).catch(
+    context.notices.getState().showError,
   );
-  return createStore<ModelState>(() => ({
-    models: mergeModels(
-      createModelRecords(services.storage).getAll(),
-      catalogModels,
-    ),
-  }));
+  return store;
 }

@@ -4,6 +4,7 @@ import { generationParamsSchema, modelFileSchema, TASKS } from './model';
 export const MAX_CATALOG_BYTES = 1_000_000;
 export const MAX_CATALOG_ENTRIES = 500;
 export const MIN_CONTEXT_LENGTH = 256;
+export const MAX_MODEL_NAME_LENGTH = 80;
 export const IMPORTED_ID_PREFIX = 'imported-';
 
 // Lower case only: an id is part of a file name, and a file system may ignore letter case.
@@ -39,7 +40,7 @@ const catalogFilesSchema = z.array(catalogFileSchema).refine(files => {
 export const catalogEntrySchema = z
   .object({
     id: idSchema,
-    name: z.string().trim().min(1).max(80),
+    name: z.string().trim().min(1).max(MAX_MODEL_NAME_LENGTH),
     description: z.string().trim().max(200).optional(),
     license: z.string().trim().max(80).optional(),
     licenseUrl: httpsUrlSchema.optional(),

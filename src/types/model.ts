@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { storedErrorSchema } from './conversation';
 
 export const TASKS = [
   'skills',
@@ -77,12 +78,7 @@ export const modelSchema = z.object({
   /** Present in the state `downloading`. */
   download: downloadRequestSchema.optional(),
   /** Why the download failed, or why the app paused it. */
-  error: z
-    .object({
-      code: z.string(),
-      values: z.record(z.string(), z.union([z.string(), z.number()])),
-    })
-    .optional(),
+  error: storedErrorSchema.optional(),
 });
 export type Model = z.infer<typeof modelSchema>;
 

@@ -65,3 +65,10 @@ export async function removeOrphanFiles(
     }
   }
 }
+
+/** Size on the phone according to the record. A text-only model is smaller than its `sizeBytes`. */
+export function getStoredBytes(model: Model): number {
+  return model.state === 'ready'
+    ? sumFileSizes(model.files)
+    : Math.round(model.sizeBytes * model.downloadProgress);
+}
