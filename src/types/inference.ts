@@ -72,7 +72,8 @@ export interface InferenceRunner {
     request: GenerationRequest,
     options?: GenerateOptions,
   ): Promise<TimedGenerationResult>;
-  countTokens(prompt: Prompt): Promise<number>;
+  /** Rejects with `cancelled` when it is aborted. */
+  countTokens(prompt: Prompt, options?: CallOptions): Promise<number>;
   /** Resolves with null when stopped. */
   benchmark(
     request: BenchmarkRequest,

@@ -29,3 +29,14 @@ export function waitForTimeout(
     });
   });
 }
+
+/** Settles like `promise`, or resolves with null as soon as `signal` aborts. */
+export function raceAbort<Result>(
+  promise: Promise<Result>,
+  signal?: AbortSignal,
+): Promise<Result | null> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = subscribeToAbort(signal, () => resolve(null));
+    promise.then(resolve, reject).finally(unsubscribe);
+  });
+}

@@ -4,7 +4,7 @@ const DEFAULT_PARAMS: GenerationParams = {
   temperature: 0.7,
   topK: 40,
   topP: 0.95,
-  maxTokens: 1024,
+  maxTokens: 2048,
 };
 
 export function getRecommendedParams(model: Model): GenerationParams {

@@ -10,6 +10,8 @@ export interface RecordCollection<Item> {
   /** The valid records among `ids`, or in the whole collection. */
   readMany(ids?: string[]): Item[];
   save(item: Item): void;
+  /** Makes `id` the last in the order. */
+  moveToEnd(id: string): void;
   remove(...ids: string[]): void;
 }
 
@@ -43,18 +45,29 @@ export function createRecordCollection<Item extends { id: string }>(
       : (index.read() ?? scanIds());
   }
 
+  function moveToEnd(id: string): void {
+    const ids = getIds();
+    if (ids.at(-1) !== id) {
+      index.write([...ids.filter(otherId => otherId !== id), id]);
+    }
+  }
+
   return {
     getIds,
+    moveToEnd,
     read: id => getRecord(id).read(),
     readMany: (ids = getIds()) => ids.flatMap(id => getRecord(id).read() ?? []),
     save(item) {
       // The index is written first: an id without a record is skipped, while a record without an id is lost.
       if (storage.getString(keyPrefix + item.id) === undefined) {
-        index.write([...getIds().filter(id => id !== item.id), item.id]);
+        moveToEnd(item.id);
       }
       getRecord(item.id).write(item);
     },
     remove(...ids) {
+      if (ids.length === 0) {
+        return;
+      }
       const removedIds = new Set(ids);
       const remainingIds = getIds().filter(id => !removedIds.has(id));
       ids.forEach(id => getRecord(id).remove());

@@ -1,0 +1,180 @@
+import type {
+  LoadedModelSession,
+  LoadOptions,
+  ModelSession,
+  SessionState,
+} from '../../types/inference';
+import type { Model } from '../../types/model';
+import type { AppServices } from '../../types/services';
+import type { Settings } from '../../types/settings';
+import { raceAbort } from '../../utils/abort';
+import { AppError, toAppError } from '../../utils/appError';
+import type { CallQueue } from './callQueue';
+import {
+  getDefaultThreadCount,
+  getRequestedSettings,
+  type RequestedSettings,
+} from './engineSettings';
+import { createLoadMarker } from './loadMarker';
+
+const SLOW_LOAD_MS = 90_000;
+
+interface LoadAttempt {
+  /** Equal for two requests that would produce the same native context. */
+  key: string;
+  controller: AbortController;
+  result: Promise<boolean>;
+}
+
+export function createModelSession(
+  services: AppServices,
+  queue: CallQueue,
+  getSettings: () => Settings,
+): ModelSession {
+  const { engine, fileSystem, clock, device } = services;
+  const loadMarker = createLoadMarker(services.storage);
+  const listeners = new Set<(state: SessionState) => void>();
+  let state: SessionState = { status: 'idle' };
+  let attempt: LoadAttempt | null = null;
+  let hasNativeContext = false;
+
+  function setState(nextState: SessionState): void {
+    state = nextState;
+    listeners.forEach(listener => listener(nextState));
+  }
+
+  function updateLoadingState(
+    signal: AbortSignal,
+    changes: { progress?: number; isSlow?: boolean },
+  ): void {
+    if (!signal.aborted && state.status === 'loading') {
+      setState({ ...state, ...changes });
+    }
+  }
+
+  /** Stops all work on the current model and queues the release of its context. */
+  function releaseContext(): Promise<void> {
+    attempt?.controller.abort();
+    attempt = null;
+    queue.abortAll();
+    return queue.enqueue(async () => {
+      if (hasNativeContext) {
+        hasNativeContext = false;
+        await engine.unload();
+      }
+    });
+  }
+
+  async function loadContext(
+    model: Model,
+    requested: RequestedSettings,
+    signal: AbortSignal,
+  ): Promise<LoadedModelSession> {
+    const threadCount =
+      requested.threadCount ??
+      getDefaultThreadCount(await device.getProcessorCount());
+    const settings = { ...requested, threadCount };
+    const drafter = model.supportsMtp
+      ? model.files.find(file => file.role === 'drafter')
+      : undefined;
+    const startMs = clock.getUptimeMs();
+    loadMarker.write({ modelId: model.id, settings });
+    try {
+      const { backend, isMtpEnabled } = await engine.load(
+        {
+          ...settings,
+          weightsPath: fileSystem.getAbsolutePath(model.fileUri),
+          drafterPath: drafter && fileSystem.getAbsolutePath(drafter.path),
+        },
+        progress => updateLoadingState(signal, { progress }),
+      );
+      hasNativeContext = true;
+      return {
+        modelId: model.id,
+        loadedAt: new Date(clock.getTime()).toISOString(),
+        model,
+        settings: { ...settings, backend },
+        isMtpEnabled,
+        loadMs: clock.getUptimeMs() - startMs,
+      };
+    } finally {
+      loadMarker.remove();
+    }
+  }
+
+  async function runLoad(
+    model: Model,
+    requested: RequestedSettings,
+    signal: AbortSignal,
+  ): Promise<boolean> {
+    if (signal.aborted) {
+      return false;
+    }
+    const outcome = await loadContext(model, requested, signal).then(
+      (session): SessionState => ({ status: 'ready', ...session }),
+      (cause): SessionState => ({
+        status: 'failed',
+        model,
+        error: new AppError('modelLoadFailed', toAppError(cause).message, {
+          name: model.name,
+        }),
+      }),
+    );
+    // Whatever aborted this load has already queued the release of its context.
+    if (signal.aborted) {
+      return false;
+    }
+    setState(outcome);
+    return outcome.status === 'ready';
+  }
+
+  function load(model: Model, options: LoadOptions = {}): Promise<boolean> {
+    const requested = {
+      ...getRequestedSettings(model, getSettings()),
+      ...options.settings,
+    };
+    const key = JSON.stringify([
+      model.id,
+      model.files.map(file => file.path),
+      requested,
+    ]);
+    const isReusable =
+      state.status === 'ready' || (state.status === 'loading' && !state.isSlow);
+    if (attempt?.key === key && isReusable && !options.isForced) {
+      return attempt.result;
+    }
+
+    const release = releaseContext();
+    const controller = new AbortController();
+    const { signal } = controller;
+    const slowTimer = setTimeout(
+      () => updateLoadingState(signal, { isSlow: true }),
+      SLOW_LOAD_MS,
+    );
+    // A native load cannot be cancelled, so an abort settles the result without waiting for it.
+    const loading = Promise.all([
+      release,
+      queue.enqueue(() => runLoad(model, requested, signal)),
+    ]);
+    const result = raceAbort(loading, signal)
+      .then(outcome => outcome?.[1] ?? false)
+      .finally(() => clearTimeout(slowTimer));
+    attempt = { key, controller, result };
+    setState({ status: 'loading', model, progress: 0, isSlow: false });
+    return result;
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    load,
+    unload() {
+      const release = releaseContext();
+      setState({ status: 'idle' });
+      return release;
+    },
+  };
+}
