@@ -1,0 +1,83 @@
+import { searchConversations } from '../../services/conversations/searchConversations';
+import type { Conversation } from '../../types/conversation';
+import type { ConversationScope } from './conversationScope';
+import type { ConversationState } from './conversationState';
+import { readMessages, readNewConversationState } from './openActions';
+
+const HISTORY_PAGE_SIZE = 40;
+
+type HistoryActions = Pick<
+  ConversationState,
+  | 'loadMoreHistory'
+  | 'searchHistory'
+  | 'renameConversation'
+  | 'deleteConversation'
+  | 'deleteAllConversations'
+  | 'readAllMessages'
+>;
+
+/** Stores changes to a conversation and shows them wherever it is listed or open. */
+export function updateConversation(
+  { store, repository }: ConversationScope,
+  id: string,
+  changes: Partial<Conversation>,
+): void {
+  const stored = repository.conversations.read(id);
+  if (stored === undefined) {
+    return;
+  }
+  const updated = { ...stored, ...changes };
+  repository.conversations.save(updated);
+  store.setState(state => ({
+    conversation: state.conversation?.id === id ? updated : state.conversation,
+    history: state.history.map(entry => (entry.id === id ? updated : entry)),
+  }));
+}
+
+export function createHistoryActions(scope: ConversationScope): HistoryActions {
+  const { context, store, repository, drafts, activeReplies } = scope;
+
+  async function deleteConversation(id: string): Promise<void> {
+    activeReplies.get(id)?.abort();
+    drafts.writeText(id, '');
+    const removal = Promise.all([
+      repository.removeConversation(id),
+      context.promptCache.removeConversation(id),
+    ]);
+    store.setState(state => ({
+      ...(state.conversation?.id === id && readNewConversationState(scope)),
+      history: state.history.filter(entry => entry.id !== id),
+    }));
+    await removal;
+  }
+
+  return {
+    loadMoreHistory() {
+      const history = [...store.getState().history];
+      const loadedIds = new Set(history.map(entry => entry.id));
+      const remainingIds = repository.conversations
+        .getIds()
+        .filter(id => !loadedIds.has(id));
+      const targetLength = history.length + HISTORY_PAGE_SIZE;
+      while (history.length < targetLength && remainingIds.length > 0) {
+        history.push(
+          ...repository.conversations.readMany(remainingIds.splice(-1)),
+        );
+      }
+      store.setState({ history, hasMoreHistory: remainingIds.length > 0 });
+    },
+    searchHistory: (query, signal) =>
+      searchConversations(repository, context.services.clock, query, signal),
+    renameConversation: (id, title) =>
+      updateConversation(scope, id, { title: title.trim() }),
+    deleteConversation,
+    async deleteAllConversations() {
+      for (const id of repository.conversations.getIds()) {
+        await deleteConversation(id);
+      }
+      store.getState().startConversation();
+      store.setState({ hasMoreHistory: false });
+    },
+    readAllMessages: id => readMessages(scope, id),
+  };
+}
