@@ -1,0 +1,112 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
+import { useServices } from '../../hooks/useAppContext';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADII, SPACING } from '../../theme/tokens';
+import { BareInput } from '../shared/BareInput';
+import { IconButton } from '../shared/IconButton';
+
+const MAX_FIELD_WINDOW_FRACTION = 0.2;
+
+interface ComposerProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Also the accessible name of the field. */
+  placeholder: string;
+  /** Receives the trimmed text, never an empty one. The caller clears `value`. */
+  onSend: (text: string) => void;
+  /** While true, the "Send" button is a "Stop" button. Typing stays possible. */
+  isBusy?: boolean;
+  onStop?: () => void;
+  isSendDisabled?: boolean;
+  /** The return key sends, as suits one-line commands, and adds no line break. */
+  isSentOnReturn?: boolean;
+  /** A row above the field, such as a ChipRow. */
+  options?: ReactNode;
+  inputRef?: Ref<TextInput>;
+}
+
+/** The message field with its options. Place it in a BottomBar, or in the `bottomBar` of a frame. */
+export function Composer({
+  value,
+  onChangeText,
+  placeholder,
+  onSend,
+  isBusy = false,
+  onStop,
+  isSendDisabled = false,
+  isSentOnReturn = false,
+  options,
+  inputRef,
+}: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const maxHeight = useWindowDimensions().height * MAX_FIELD_WINDOW_FRACTION;
+  const canSend = value.trim() !== '' && !isBusy && !isSendDisabled;
+
+  const sendText = (): void => {
+    if (canSend) {
+      haptics.trigger('light');
+      onSend(value.trim());
+    }
+  };
+
+  return (
+    <>
+      {options}
+      <View style={styles.field}>
+        <BareInput
+          ref={inputRef}
+          aria-label={placeholder}
+          placeholder={placeholder}
+          value={value}
+          onChangeText={onChangeText}
+          multiline={!isSentOnReturn}
+          enterKeyHint={isSentOnReturn ? 'send' : undefined}
+          submitBehavior={isSentOnReturn ? 'submit' : 'newline'}
+          onSubmitEditing={isSentOnReturn ? sendText : undefined}
+          style={[styles.input, { maxHeight }]}
+        />
+        {isBusy && onStop ? (
+          <IconButton
+            icon={Square}
+            isIconFilled
+            variant="filled"
+            accent="error"
+            size={40}
+            label={t('stop')}
+            onPress={onStop}
+          />
+        ) : (
+          <IconButton
+            icon={ArrowUp}
+            variant={canSend ? 'filled' : 'circle'}
+            size={40}
+            label={t('send')}
+            isDisabled={!canSend}
+            onPress={sendText}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: SPACING.xs,
+    padding: 3,
+    paddingLeft: 14,
+    borderRadius: RADII.composer,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.raised,
+  },
+  input: { flex: 1, minHeight: 44, paddingTop: 10, paddingBottom: 10 },
+}));

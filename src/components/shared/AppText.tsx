@@ -1,0 +1,39 @@
+import type { ReactElement, Ref } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { getToneColor, type Tone } from '../../theme/themes';
+import {
+  MAX_FONT_SCALE,
+  TYPOGRAPHY,
+  type TextVariant,
+} from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  /** Defaults to `overline` for the overline variant, and to `text` otherwise. */
+  tone?: Tone;
+  isCentered?: boolean;
+  ref?: Ref<Text>;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = variant === 'overline' ? 'overline' : 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const color = getToneColor(useTheme(), tone);
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

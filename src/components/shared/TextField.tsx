@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { BareInput, type BareInputProps } from './BareInput';
+
+interface TextFieldProps extends BareInputProps {
+  /** Shown above the field, and its accessible name. */
+  label: string;
+  /** Shown below the field while there is no error. */
+  hint?: string;
+  error?: string | null;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  containerStyle,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const note = error || hint;
+  return (
+    <View style={[styles.container, containerStyle]}>
+      <AppText variant="label">{label}</AppText>
+      <BareInput
+        aria-label={label}
+        {...inputProps}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.field,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+          style,
+        ]}
+      />
+      {!!note && (
+        <AppText
+          variant="caption"
+          tone={error ? 'error' : 'muted'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+        >
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, accents }) => ({
+  container: { gap: 6 },
+  field: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 10,
+    borderRadius: RADII.button,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+    backgroundColor: colors.raised,
+  },
+  multiline: { minHeight: 96, maxHeight: 200 },
+  focused: { borderColor: accents.primary.fill },
+  invalid: { borderColor: accents.error.color },
+}));
