@@ -17,6 +17,7 @@ import {
 import {
   BackHandler,
   Keyboard,
+  Platform,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -86,7 +87,7 @@ export function SheetModal({
     onCloseRef.current = onClose;
   });
   useEffect(() => {
-    if (!isOpen) {
+    if (!isOpen || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener(
