@@ -1,0 +1,146 @@
+import { createCommandInterpreter } from '../services/commands/commandInterpreter';
+import type { CommandVocabulary } from '../types/commands';
+import type { Model } from '../types/model';
+import { subscribeToAbort } from '../utils/abort';
+import { AppError, toAppError } from '../utils/appError';
+import { createId } from '../utils/id';
+import type { StoreContext } from './storeContext';
+
+export const MAX_COMMAND_LENGTH = 600;
+const MAX_ENTRY_COUNT = 40;
+
+export type CommandOutcome<Result> =
+  | { status: 'working' | 'noAction' | 'invalidOutput' | 'stopped' }
+  | { status: 'failed'; error: AppError }
+  | { status: 'understood'; results: Result[]; durationMs: number };
+
+export interface CommandEntry<Result> {
+  id: string;
+  command: string;
+  outcome: CommandOutcome<Result>;
+}
+
+export interface CommandLogState<Result> {
+  /** The latest commands since launch, oldest first. */
+  entries: CommandEntry<Result>[];
+  isWorking: boolean;
+  /** Resolves when the entry has its outcome. No effect for blank text or while a command is working. */
+  sendCommand(text: string): Promise<void>;
+  stopCommand(): void;
+  clearEntries(): void;
+  /** Evaluates the prompt up to the user's words: now, and after each command until `signal` aborts. */
+  prefillPrompt(signal?: AbortSignal): Promise<void>;
+}
+
+interface CommandTask<Call, Result> {
+  vocabulary: CommandVocabulary<Call>;
+  describeState(): string;
+  applyCalls(calls: Call[]): Result[];
+}
+
+interface CommandLogAccess<Result> {
+  getState(): CommandLogState<Result>;
+  setState(changes: Partial<CommandLogState<Result>>): void;
+}
+
+/** The part of the state that Mobile Actions and Tiny Garden share. */
+export function createCommandLog<Call, Result>(
+  { inference, modelSession, services, disposeSignal }: StoreContext,
+  { getState, setState }: CommandLogAccess<Result>,
+  task: CommandTask<Call, Result>,
+): CommandLogState<Result> {
+  const { clock } = services;
+  const interpreter = createCommandInterpreter(inference, task.vocabulary);
+  let commandController: AbortController | undefined;
+  let prefillSignal: AbortSignal | undefined;
+  subscribeToAbort(disposeSignal, () => commandController?.abort());
+
+  function getLoadedModel(): Model | null {
+    const session = modelSession.getState();
+    return session.status === 'ready' ? session.model : null;
+  }
+
+  async function prefillPrompt(signal?: AbortSignal): Promise<void> {
+    prefillSignal = signal;
+    const model = getLoadedModel();
+    if (model !== null && !getState().isWorking && !signal?.aborted) {
+      await interpreter.prefillPrompt(model, task.describeState(), signal);
+    }
+  }
+
+  async function runCommand(
+    command: string,
+    signal: AbortSignal,
+  ): Promise<CommandOutcome<Result>> {
+    const model = getLoadedModel();
+    if (model === null) {
+      throw new AppError(
+        'modelNotLoaded',
+        'sendCommand requires a loaded model',
+      );
+    }
+    if (command.length > MAX_COMMAND_LENGTH) {
+      throw new AppError(
+        'commandTooLong',
+        `command.length=${command.length} exceeds ${MAX_COMMAND_LENGTH}`,
+        {
+          limit: MAX_COMMAND_LENGTH,
+        },
+      );
+    }
+    const startMs = clock.getUptimeMs();
+    const interpretation = await interpreter.interpretCommand(
+      model,
+      { stateText: task.describeState(), command },
+      signal,
+    );
+    return interpretation.status === 'understood'
+      ? {
+          status: 'understood',
+          results: task.applyCalls(interpretation.calls),
+          durationMs: clock.getUptimeMs() - startMs,
+        }
+      : interpretation;
+  }
+
+  return {
+    entries: [],
+    isWorking: false,
+    prefillPrompt,
+    async sendCommand(text) {
+      const command = text.trim();
+      if (command === '' || getState().isWorking) {
+        return;
+      }
+      const id = createId(clock.getTime());
+      const newEntry: CommandEntry<Result> = {
+        id,
+        command,
+        outcome: { status: 'working' },
+      };
+      commandController = new AbortController();
+      setState({
+        isWorking: true,
+        entries: [...getState().entries, newEntry].slice(-MAX_ENTRY_COUNT),
+      });
+      const outcome = await runCommand(command, commandController.signal).catch(
+        (error): CommandOutcome<Result> => ({
+          status: 'failed',
+          error: toAppError(error),
+        }),
+      );
+      setState({
+        isWorking: false,
+        entries: getState().entries.map(entry =>
+          entry.id === id ? { ...entry, outcome } : entry,
+        ),
+      });
+      void prefillPrompt(prefillSignal);
+    },
+    stopCommand: () => commandController?.abort(),
+    clearEntries() {
+      commandController?.abort();
+      setState({ entries: [] });
+    },
+  };
+}
