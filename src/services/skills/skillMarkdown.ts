@@ -1,0 +1,51 @@
+import { parseDocument } from 'yaml';
+import { AppError } from '../../utils/appError';
+
+/** Groups: front matter, body. */
+const DOCUMENT_PATTERN =
+  /^---+[ \t]*\n([\s\S]*?)^(?:---+|\.\.\.)[ \t]*$([\s\S]*)/m;
+
+/**
+ * Parses each top-level entry by itself, and takes it literally when it is not a YAML string. Published
+ * skills often hold invalid YAML, such as `description: Use when: the user asks`.
+ */
+function readEntry(frontMatter: string, key: string): string | undefined {
+  const entryPattern = new RegExp(
+    `^["']?${key}["']?[ \\t]*:(.*(?:\\n(?:[ \\t].*|$))*)`,
+    'im',
+  );
+  const source = entryPattern.exec(frontMatter)?.[1];
+  if (source === undefined) {
+    return undefined;
+  }
+  // The failsafe schema keeps `1.10` and `no` as written.
+  const document = parseDocument(`value: ${source}`, { schema: 'failsafe' });
+  const value =
+    document.errors.length === 0 ? document.get('value') : undefined;
+  return (typeof value === 'string' ? value : source)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the unvalidated manifest of a SKILL.md file that starts with its front matter. */
+export function parseSkillMarkdown(text: string): Record<string, unknown> {
+  const [, frontMatter, body = ''] =
+    DOCUMENT_PATTERN.exec(text.replace(/\r\n?/g, '\n')) ?? [];
+  if (frontMatter === undefined) {
+    throw new AppError(
+      'skillFrontMatterUnclosed',
+      'The front matter has no closing ---',
+    );
+  }
+  const unindentedEntries = frontMatter.replace(/^[ \t]+/gm, '');
+  return {
+    name: readEntry(frontMatter, 'name'),
+    description: readEntry(frontMatter, 'description'),
+    // The version stands at the top level or under `metadata`.
+    version:
+      readEntry(frontMatter, 'version') ??
+      readEntry(unindentedEntries, 'version'),
+    instructions: body,
+    tools: [],
+  };
+}
