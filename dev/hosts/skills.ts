@@ -1,0 +1,3 @@
+import type { HostHandler } from './hostHandler';
+
+export const SKILL_HOSTS: HostHandler[] = [];

@@ -1,0 +1,3 @@
+import type { HostHandler } from './hostHandler';
+
+export const WIKIPEDIA_HOSTS: HostHandler[] = [];

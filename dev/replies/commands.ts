@@ -1,0 +1,3 @@
+import type { ReplyScript } from './replyScript';
+
+export const COMMAND_REPLIES: ReplyScript[] = [];

@@ -1,0 +1,3 @@
+import type { SampleSeeder } from './sampleSeeder';
+
+export const AUDIO_SAMPLES: SampleSeeder[] = [];

@@ -1,0 +1,3 @@
+import type { SampleSeeder } from './sampleSeeder';
+
+export const COMMAND_SAMPLES: SampleSeeder[] = [];

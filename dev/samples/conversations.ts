@@ -1,0 +1,3 @@
+import type { SampleSeeder } from './sampleSeeder';
+
+export const CONVERSATION_SAMPLES: SampleSeeder[] = [];
