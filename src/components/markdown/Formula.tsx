@@ -1,0 +1,76 @@
+import { useContext, useMemo, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { typesetFormula } from '../../services/markdown/typesetFormula';
+import { getToneColor } from '../../theme/themes';
+import { SPACING } from '../../theme/tokens';
+import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+import { AppearanceContext } from './appearance';
+
+/** TeX's letters are smaller than Inter's at the same font size. */
+const FORMULA_SCALE = 1.1;
+/** Share of the window that a line of a message is sure to have. */
+const MAX_INLINE_WIDTH_FRACTION = 0.7;
+
+export interface FormulaProps {
+  tex: string;
+  isDisplay: boolean;
+  /** A block scrolls when it is too wide. An inline formula, which must be inside a Text, shrinks. */
+  isBlock: boolean;
+  /** Shown for TeX that cannot be drawn. */
+  fallback: ReactElement;
+}
+
+export function Formula({
+  tex,
+  isDisplay,
+  isBlock,
+  fallback,
+}: FormulaProps): ReactElement {
+  const { variant, tone } = useContext(AppearanceContext);
+  const color = getToneColor(useTheme(), tone);
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const formula = useMemo(
+    () => typesetFormula(tex, isDisplay),
+    [tex, isDisplay],
+  );
+  if (formula === null) {
+    return fallback;
+  }
+  const maxWidth = isBlock ? Infinity : windowWidth * MAX_INLINE_WIDTH_FRACTION;
+  const fontSize =
+    TYPOGRAPHY[variant].fontSize *
+    FORMULA_SCALE *
+    Math.min(fontScale, MAX_FONT_SCALE);
+  const emSize = Math.min(fontSize, maxWidth / formula.widthEm);
+  const size = {
+    width: formula.widthEm * emSize,
+    height: formula.heightEm * emSize,
+  };
+  // A view inside a Text stands on the baseline, so the formula is lowered by its depth.
+  const baselineStyle = !isBlock && {
+    transform: [{ translateY: formula.depthEm * emSize }],
+  };
+  const drawing = (
+    <View accessible role="img" aria-label={tex} style={[size, baselineStyle]}>
+      <SvgXml xml={formula.xml} color={color} {...size} />
+    </View>
+  );
+  return isBlock ? (
+    <ScrollView horizontal contentContainerStyle={styles.block}>
+      {drawing}
+    </ScrollView>
+  ) : (
+    drawing
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.xs },
+});
