@@ -1,4 +1,3 @@
-import { DIRECTORIES } from '../../config/directories';
 import {
   conversationSchema,
   messageSchema,
@@ -8,6 +7,7 @@ import {
 } from '../../types/conversation';
 import type { AppServices } from '../../types/services';
 import { createId } from '../../utils/id';
+import { getThumbnailPath } from '../skills/thumbnails';
 import {
   createRecordCollection,
   type RecordCollection,
@@ -59,7 +59,7 @@ export function createConversationRepository(
     messages.remove(...ids);
     await Promise.all(
       toolMessages.map(message =>
-        fileSystem.remove(`${DIRECTORIES.thumbnails}/${message.id}`),
+        fileSystem.remove(getThumbnailPath(message.id)),
       ),
     );
   }
