@@ -62,19 +62,20 @@ export function listAllowedTasks({ projector }: ImportDraft): Task[] {
   );
 }
 
-export function suggestImportOptions({ weights }: ImportDraft): ImportOptions {
+export function suggestImportOptions(draft: ImportDraft): ImportOptions {
+  const { weights } = draft;
   const isFunctionGemma = weights.promptFormat === 'functionGemma';
-  const toolTasks: Task[] = weights.supportsTools
-    ? ['skills', 'actions', 'garden']
-    : [];
+  const isToolTask = (task: Task): boolean =>
+    ['skills', 'actions', 'garden'].includes(task);
+  const tasks = listAllowedTasks(draft).filter(
+    task => weights.supportsTools || !isToolTask(task),
+  );
   return {
     name: truncateText(
       weights.name || weights.fileName.replace(/\.gguf$/i, ''),
       MAX_MODEL_NAME_LENGTH,
     ),
-    tasks: isFunctionGemma
-      ? ['actions', 'garden']
-      : ['chat', 'promptLab', ...toolTasks],
+    tasks: isFunctionGemma ? ['actions', 'garden'] : tasks,
     contextLength: Math.min(
       isFunctionGemma ? FUNCTION_GEMMA_CONTEXT_LENGTH : DEFAULT_CONTEXT_LENGTH,
       weights.maxContextLength,
@@ -82,7 +83,9 @@ export function suggestImportOptions({ weights }: ImportDraft): ImportOptions {
   };
 }
 
-/** The rules of the import form. Each message is a key under `import.problems` in the `models` texts. */
+export type ImportProblem = 'name' | 'tasks' | 'contextRange' | 'contextMemory';
+
+/** The rules of the import form. The message of each issue is an ImportProblem. */
 export function createImportOptionsSchema(
   draft: ImportDraft,
   totalMemoryBytes: number,

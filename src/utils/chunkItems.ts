@@ -1,0 +1,10 @@
+/** Splits `items` into arrays of `chunkLength`; the last one may be shorter. */
+export function chunkItems<Item>(
+  items: readonly Item[],
+  chunkLength: number,
+): Item[][] {
+  return Array.from(
+    { length: Math.ceil(items.length / chunkLength) },
+    (_, index) => items.slice(index * chunkLength, (index + 1) * chunkLength),
+  );
+}
