@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   createActionConfirmation,
@@ -16,6 +17,8 @@ import type { StoreContext } from './storeContext';
 export interface ActionState
   extends CommandLogState<string>, ActionConfirmation {
   requestsById: Record<string, ActionRequest>;
+  /** As the latest flashlight action left it. */
+  isFlashlightOn: boolean;
 }
 
 export function createActionStore(
@@ -26,10 +29,14 @@ export function createActionStore(
   return createStore<ActionState>((set, get, store) => {
     function writeRequest(requestId: string, request: ActionRequest): void {
       set({ requestsById: { ...get().requestsById, [requestId]: request } });
+      if (request.status === 'done' && request.action.kind === 'flashlight') {
+        set({ isFlashlightOn: request.action.isOn });
+      }
     }
 
     return {
       requestsById: {},
+      isFlashlightOn: false,
       ...createActionConfirmation(context, {
         read: requestId => get().requestsById[requestId],
         write: writeRequest,
@@ -37,6 +44,8 @@ export function createActionStore(
       ...createCommandLog(context, store, {
         vocabulary: ACTION_VOCABULARY,
         describeState: () => describeCurrentTime(clock.getTime()),
+        getStateLifetimeMs: () =>
+          millisecondsInMinute - (clock.getTime() % millisecondsInMinute),
         applyCalls: actions =>
           actions.map(action => {
             const requestId = createId(clock.getTime());

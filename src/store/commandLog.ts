@@ -1,7 +1,7 @@
 import { createCommandInterpreter } from '../services/commands/commandInterpreter';
 import type { CommandVocabulary } from '../types/commands';
 import type { Model } from '../types/model';
-import { subscribeToAbort } from '../utils/abort';
+import { subscribeToAbort, waitForTimeout } from '../utils/abort';
 import { AppError, toAppError } from '../utils/appError';
 import { createId } from '../utils/id';
 import type { StoreContext } from './storeContext';
@@ -28,13 +28,15 @@ export interface CommandLogState<Result> {
   sendCommand(text: string): Promise<void>;
   stopCommand(): void;
   clearEntries(): void;
-  /** Evaluates the prompt up to the user's words: now, and after each command until `signal` aborts. */
+  /** Evaluates the prompt up to the user's words: now, and whenever it changes until `signal` aborts. */
   prefillPrompt(signal?: AbortSignal): Promise<void>;
 }
 
 interface CommandTask<Call, Result> {
   vocabulary: CommandVocabulary<Call>;
   describeState(): string;
+  /** For a state that changes by itself: the time until `describeState` returns other text. */
+  getStateLifetimeMs?(): number;
   applyCalls(calls: Call[]): Result[];
 }
 
@@ -45,7 +47,7 @@ interface CommandLogAccess<Result> {
 
 /** The part of the state that Mobile Actions and Tiny Garden share. */
 export function createCommandLog<Call, Result>(
-  { inference, modelSession, services, disposeSignal }: StoreContext,
+  { inference, modelSession, services, notices, disposeSignal }: StoreContext,
   { getState, setState }: CommandLogAccess<Result>,
   task: CommandTask<Call, Result>,
 ): CommandLogState<Result> {
@@ -60,11 +62,21 @@ export function createCommandLog<Call, Result>(
     return session.status === 'ready' ? session.model : null;
   }
 
-  async function prefillPrompt(signal?: AbortSignal): Promise<void> {
-    prefillSignal = signal;
+  async function prefillCurrentState(signal?: AbortSignal): Promise<void> {
     const model = getLoadedModel();
     if (model !== null && !getState().isWorking && !signal?.aborted) {
       await interpreter.prefillPrompt(model, task.describeState(), signal);
+    }
+  }
+
+  async function prefillOnExpiry(signal: AbortSignal): Promise<void> {
+    while (
+      task.getStateLifetimeMs &&
+      !signal.aborted &&
+      !disposeSignal.aborted
+    ) {
+      await waitForTimeout(task.getStateLifetimeMs(), signal);
+      await prefillCurrentState(signal);
     }
   }
 
@@ -77,15 +89,6 @@ export function createCommandLog<Call, Result>(
       throw new AppError(
         'modelNotLoaded',
         'sendCommand requires a loaded model',
-      );
-    }
-    if (command.length > MAX_COMMAND_LENGTH) {
-      throw new AppError(
-        'commandTooLong',
-        `command.length=${command.length} exceeds ${MAX_COMMAND_LENGTH}`,
-        {
-          limit: MAX_COMMAND_LENGTH,
-        },
       );
     }
     const startMs = clock.getUptimeMs();
@@ -106,10 +109,27 @@ export function createCommandLog<Call, Result>(
   return {
     entries: [],
     isWorking: false,
-    prefillPrompt,
+    prefillPrompt(signal) {
+      prefillSignal = signal;
+      if (signal !== undefined) {
+        void prefillOnExpiry(signal);
+      }
+      return prefillCurrentState(signal);
+    },
     async sendCommand(text) {
       const command = text.trim();
       if (command === '' || getState().isWorking) {
+        return;
+      }
+      if (command.length > MAX_COMMAND_LENGTH) {
+        const message = `command.length=${command.length} exceeds limit=${MAX_COMMAND_LENGTH}`;
+        notices
+          .getState()
+          .showError(
+            new AppError('commandTooLong', message, {
+              limit: MAX_COMMAND_LENGTH,
+            }),
+          );
         return;
       }
       const id = createId(clock.getTime());
@@ -135,12 +155,13 @@ export function createCommandLog<Call, Result>(
           entry.id === id ? { ...entry, outcome } : entry,
         ),
       });
-      void prefillPrompt(prefillSignal);
+      void prefillCurrentState(prefillSignal);
     },
     stopCommand: () => commandController?.abort(),
     clearEntries() {
       commandController?.abort();
       setState({ entries: [] });
+      void prefillCurrentState(prefillSignal);
     },
   };
 }

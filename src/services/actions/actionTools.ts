@@ -7,6 +7,7 @@ import {
   createTextSchema,
   defineCommandTool,
 } from '../commands/commandTool';
+import { normalizeEventTime } from './eventTime';
 
 /** The names are the ones that the FunctionGemma finetune was trained on, plus `open_settings`. */
 export const DEVICE_ACTION_TOOLS: CommandTool<DeviceAction>[] = [
@@ -70,8 +71,8 @@ export const DEVICE_ACTION_TOOLS: CommandTool<DeviceAction>[] = [
     toCall: ({ title, datetime, end_datetime = '' }): DeviceAction => ({
       kind: 'event',
       title,
-      start: datetime,
-      end: end_datetime,
+      start: normalizeEventTime(datetime),
+      end: normalizeEventTime(end_datetime),
     }),
   }),
 ];

@@ -29,6 +29,10 @@ export function isRipe(plot: Plot): boolean {
   return plot.stage === RIPE_STAGE;
 }
 
+export function isGrowing(plot: Plot): boolean {
+  return !isEmpty(plot) && !isRipe(plot);
+}
+
 export function findPlotNumbers(
   plots: Plot[],
   predicate: (plot: Plot) => boolean,

@@ -7,7 +7,7 @@ import {
   type GardenState,
 } from '../../types/garden';
 import { createTextSchema, defineCommandTool } from '../commands/commandTool';
-import { findPlotNumbers, isEmpty, isRipe } from './gardenRules';
+import { findPlotNumbers, isEmpty, isGrowing, isRipe } from './gardenRules';
 import { normalizePlantName } from './plantNames';
 
 const plotsSchema = z
@@ -92,6 +92,7 @@ export function describeGarden({
       findPlotNumbers(plots, plot => plot.plant === plant),
     ]),
     ['Empty plots', findPlotNumbers(plots, isEmpty)],
+    ['Growing plots', findPlotNumbers(plots, isGrowing)],
     ['Ripe plots', findPlotNumbers(plots, isRipe)],
     ['Last plots', lastPlotNumbers],
   ];

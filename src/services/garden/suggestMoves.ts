@@ -1,5 +1,5 @@
 import type { GardenMove, GardenState } from '../../types/garden';
-import { findPlotNumbers, isEmpty, isRipe } from './gardenRules';
+import { findPlotNumbers, isEmpty, isGrowing, isRipe } from './gardenRules';
 import { PLANT_SPECIES, type PlantSpecies } from './plantNames';
 
 export const GARDEN_ROWS = {
@@ -30,10 +30,7 @@ export function suggestMoves(garden: GardenState): GardenMove[] {
     { kind: 'harvest', plotNumbers: findPlotNumbers(garden.plots, isRipe) },
     {
       kind: 'water',
-      plotNumbers: findPlotNumbers(
-        garden.plots,
-        plot => !isEmpty(plot) && !isRipe(plot),
-      ),
+      plotNumbers: findPlotNumbers(garden.plots, isGrowing),
     },
     {
       kind: 'plant',
