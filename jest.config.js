@@ -5,6 +5,7 @@ const UNCOMPILED_PACKAGES = [
   '@gorhom',
   '@noble',
   '@shopify/flash-list',
+  'exifreader',
   'lucide-react-native',
   'marked',
   'nanoid',

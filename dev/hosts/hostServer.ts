@@ -9,6 +9,12 @@ import {
   type HostRequest,
 } from './hostHandler';
 
+// The preview's page has another port. Everything served here is generated sample data.
+const CORS_HEADERS = {
+  'access-control-allow-origin': '*',
+  'access-control-expose-headers': RESPONSE_HEAD_HEADER,
+};
+
 export interface HostServer {
   /** For `createServerConnect`. */
   url: string;
@@ -26,6 +32,7 @@ function createRequestListener(handlers: HostHandler[]): RequestListener {
         ending,
       } = routeRequest(handlers, { ...request, url: new URL(request.url) });
       outgoing.writeHead(200, {
+        ...CORS_HEADERS,
         [RESPONSE_HEAD_HEADER]: encodeURIComponent(
           JSON.stringify({ status, headers }),
         ),

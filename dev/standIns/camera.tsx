@@ -59,21 +59,27 @@ export function createCamera(fileSystem: FileSystem): CameraStandIn {
 
 export interface ImageProcessorStandIn extends ImageProcessor {
   conversions: ImageConversion[];
+  /** While true, a conversion rejects, as for a file that is no picture. */
+  isFailing: boolean;
 }
 
 /** Records each conversion and copies the bytes unchanged. */
 export function createImageProcessor(
   fileSystem: FileSystem,
 ): ImageProcessorStandIn {
-  const conversions: ImageConversion[] = [];
-  return {
-    conversions,
+  const processor: ImageProcessorStandIn = {
+    conversions: [],
+    isFailing: false,
     async convertToJpeg(conversion) {
-      conversions.push(conversion);
+      processor.conversions.push(conversion);
+      if (processor.isFailing) {
+        throw new Error(`Cannot decode sourcePath=${conversion.sourcePath}`);
+      }
       await fileSystem.writeBytes(
         conversion.destinationPath,
         await fileSystem.readBytes(conversion.sourcePath),
       );
     },
   };
+  return processor;
 }

@@ -10,8 +10,6 @@ import type {
 } from '../../src/types/platform';
 import { createEmitter } from './emitter';
 
-export const BYTES_PER_GIB = 1024 ** 3;
-
 export interface NetworkStandIn extends NetworkMonitor {
   setStatus(changes: Partial<NetworkStatus>): void;
 }
@@ -92,8 +90,8 @@ export function createDevice(
     platform: 'android',
     modelName: 'Preview Phone',
     appVersion: '0.1.0',
-    totalMemoryBytes: 12 * BYTES_PER_GIB,
-    usedMemoryBytes: 2.1 * BYTES_PER_GIB,
+    totalMemoryBytes: 12e9,
+    usedMemoryBytes: 2.2e9,
     processorCount: 8,
     isLowPower: false,
     getStorageCapacity: async () => getCapacity(),
