@@ -1,0 +1,37 @@
+import { AppState, DeviceEventEmitter, Platform } from 'react-native';
+import type { AppLifecycle } from '../../types/platform';
+
+export function createAppLifecycle(): AppLifecycle {
+  const listeners = new Set<(isForeground: boolean) => void>();
+  // iOS can launch the app in the background for a finished transfer; Android launches it only with its activity.
+  let isForeground =
+    Platform.OS === 'android' || AppState.currentState !== 'background';
+
+  function setForeground(value: boolean): void {
+    if (value !== isForeground) {
+      isForeground = value;
+      listeners.forEach(listener => listener(value));
+    }
+  }
+
+  if (Platform.OS === 'android') {
+    // AppState reports 'background' under a permission dialog, so MainActivity emits its own event.
+    DeviceEventEmitter.addListener('activityVisibilityChange', setForeground);
+  } else {
+    AppState.addEventListener('change', state =>
+      setForeground(state !== 'background'),
+    );
+  }
+
+  return {
+    isForeground: () => isForeground,
+    subscribeToForeground(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    subscribeToMemoryWarning(listener) {
+      const subscription = AppState.addEventListener('memoryWarning', listener);
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { NetworkMonitor, NetworkStatus } from '../../types/platform';
+
+export function createNetworkMonitor(): NetworkMonitor {
+  const listeners = new Set<(status: NetworkStatus) => void>();
+  // Until the first report, no download may start: the connection could be metered.
+  let status: NetworkStatus = { isOnline: false, isMetered: true };
+
+  // By default the library polls a Google address on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener(state => {
+    const isOnline = state.isConnected !== false;
+    const isMetered = state.details?.isConnectionExpensive === true;
+    // Android also reports each change of signal strength.
+    if (isOnline !== status.isOnline || isMetered !== status.isMetered) {
+      status = { isOnline, isMetered };
+      listeners.forEach(listener => listener(status));
+    }
+  });
+
+  return {
+    getStatus: () => status,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
