@@ -1,0 +1,3 @@
+import { installLlamaBindings } from './hostAddon';
+
+installLlamaBindings();
