@@ -45,6 +45,14 @@ export function SliderRow({
   const range = { min, max, fractionDigits: step < 1 ? 2 : 0 };
   /** The field's text while the user types or drags. */
   const [pendingText, setPendingText] = useState<string | null>(null);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (previousValue !== value) {
+    setPreviousValue(value);
+    // A change from elsewhere, such as a reset, replaces the pending text.
+    if (pendingText !== null && parseRangeInput(pendingText, range) !== value) {
+      setPendingText(null);
+    }
+  }
 
   // Every keystroke is applied: a number pad has no return key, and closing a sheet sends no blur.
   const handleChangeText = (text: string): void => {
