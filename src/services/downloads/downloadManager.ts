@@ -6,6 +6,7 @@ import {
   measureStoredBytes,
   removeModelFiles,
 } from '../models/modelFiles';
+import { isManifestPending } from '../models/modelList';
 import type { DownloadContext } from './downloadContext';
 import { createReadyChanges, getWeightsFiles } from './downloadOutcome';
 import { startDownloadQueue, type DownloadListeners } from './downloadQueue';
@@ -65,6 +66,9 @@ export function createDownloadManager(
       );
     }
     const record = records.get(requestedModel.id);
+    if (record?.state === 'ready' && !isManifestPending(record)) {
+      return;
+    }
     const isRestart = record === undefined || record.state === 'failed';
     const model = isRestart
       ? { ...requestedModel, addedAt: new Date(clock.getTime()).toISOString() }

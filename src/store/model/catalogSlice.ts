@@ -43,11 +43,9 @@ export function createCatalogSlice(
         );
         const cached = { entries, refreshedAt: getTimestamp() };
         cache.write(cached);
-        settings
-          .getState()
-          .updateSettings({
-            catalogUrl: address === services.config.catalogUrl ? null : address,
-          });
+        settings.getState().updateSettings({
+          catalogUrl: address === services.config.catalogUrl ? null : address,
+        });
         set(createCatalogState(cached));
       } finally {
         set({ isRefreshingCatalog: false });
