@@ -24,6 +24,9 @@ export interface CommandLogState<Result> {
   /** The latest commands since launch, oldest first. */
   entries: CommandEntry<Result>[];
   isWorking: boolean;
+  /** The text in the field. Sending it empties the field; sending a suggestion does not. */
+  draft: string;
+  setDraft(draft: string): void;
   /** Resolves when the entry has its outcome. No effect for blank text or while a command is working. */
   sendCommand(text: string): Promise<void>;
   stopCommand(): void;
@@ -109,6 +112,8 @@ export function createCommandLog<Call, Result>(
   return {
     entries: [],
     isWorking: false,
+    draft: '',
+    setDraft: draft => setState({ draft }),
     prefillPrompt(signal) {
       prefillSignal = signal;
       if (signal !== undefined) {
@@ -123,13 +128,11 @@ export function createCommandLog<Call, Result>(
       }
       if (command.length > MAX_COMMAND_LENGTH) {
         const message = `command.length=${command.length} exceeds limit=${MAX_COMMAND_LENGTH}`;
-        notices
-          .getState()
-          .showError(
-            new AppError('commandTooLong', message, {
-              limit: MAX_COMMAND_LENGTH,
-            }),
-          );
+        notices.getState().showError(
+          new AppError('commandTooLong', message, {
+            limit: MAX_COMMAND_LENGTH,
+          }),
+        );
         return;
       }
       const id = createId(clock.getTime());
@@ -139,8 +142,10 @@ export function createCommandLog<Call, Result>(
         outcome: { status: 'working' },
       };
       commandController = new AbortController();
+      const { draft } = getState();
       setState({
         isWorking: true,
+        draft: draft.trim() === command ? '' : draft,
         entries: [...getState().entries, newEntry].slice(-MAX_ENTRY_COUNT),
       });
       const outcome = await runCommand(command, commandController.signal).catch(

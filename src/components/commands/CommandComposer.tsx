@@ -1,8 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
-import { useLoadedModel } from '../../hooks/useLoadedModel';
-import { MAX_COMMAND_LENGTH } from '../../store/commandLog';
 import { Composer } from '../chat/Composer';
 import { Chip } from '../shared/Chip';
 import { ChipRow } from '../shared/ChipRow';
@@ -25,20 +23,12 @@ export function CommandComposer({
   placeholder,
   suggestions,
 }: CommandComposerProps): ReactElement {
-  const [draft, setDraft] = useState('');
+  const draft = useAppStore(task, state => state.draft);
+  const setDraft = useAppStore(task, state => state.setDraft);
   const { haptics } = useServices();
-  const hasModel = useLoadedModel(task) !== null;
   const isWorking = useAppStore(task, state => state.isWorking);
   const sendCommand = useAppStore(task, state => state.sendCommand);
   const stopCommand = useAppStore(task, state => state.stopCommand);
-
-  function sendDraft(text: string): void {
-    void sendCommand(text);
-    // The store refuses a longer command, which stays in the field to be shortened.
-    if (text.length <= MAX_COMMAND_LENGTH) {
-      setDraft('');
-    }
-  }
 
   function sendSuggestion(command: string): void {
     haptics.trigger('light');
@@ -50,10 +40,9 @@ export function CommandComposer({
       value={draft}
       onChangeText={setDraft}
       placeholder={placeholder}
-      onSend={sendDraft}
+      onSend={sendCommand}
       isBusy={isWorking}
       onStop={stopCommand}
-      isSendDisabled={!hasModel}
       isSentOnReturn
       options={
         <ChipRow>
@@ -62,7 +51,7 @@ export function CommandComposer({
               key={label}
               label={label}
               icon={icon}
-              isDisabled={isWorking || !hasModel}
+              isDisabled={isWorking}
               onPress={() => sendSuggestion(command)}
             />
           ))}

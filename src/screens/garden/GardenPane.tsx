@@ -1,0 +1,60 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import { ScreenScroll } from '../../components/layout/ScreenScroll';
+import { SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
+import { GardenBoard } from './GardenBoard';
+import {
+  SCORE_HEADER_HEIGHT,
+  SCORE_ICON_SIZE,
+  ScoreHeader,
+} from './ScoreHeader';
+import { useGardenPlayback } from './useGardenPlayback';
+
+const MIN_BOARD_SIZE = 216;
+/** The pane's height changes on every frame of the keyboard's animation; the board follows in steps. */
+const HEIGHT_STEP = 24;
+
+interface GardenPaneProps {
+  /** Height to keep visible below the board. */
+  reservedHeight: number;
+  children: ReactNode;
+}
+
+/** The score and the largest board that fits, so that the garden stays in view above the keyboard. */
+export function GardenPane({
+  reservedHeight,
+  children,
+}: GardenPaneProps): ReactElement {
+  const playback = useGardenPlayback();
+  const { pageMargin } = useBreakpoint();
+  const windowSize = useWindowDimensions();
+  const [paneWidth, setPaneWidth] = useState(windowSize.width);
+  const [paneHeight, setPaneHeight] = useState(windowSize.height);
+
+  function measurePane({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setPaneWidth(layout.width);
+    setPaneHeight(Math.floor(layout.height / HEIGHT_STEP) * HEIGHT_STEP);
+  }
+
+  const freeWidth = paneWidth - 2 * pageMargin;
+  const freeHeight =
+    paneHeight - pageMargin - SCORE_HEADER_HEIGHT - SPACING.md - reservedHeight;
+  const boardSize = Math.max(MIN_BOARD_SIZE, Math.min(freeWidth, freeHeight));
+  const scorePosition = {
+    x: (boardSize - freeWidth + SCORE_ICON_SIZE) / 2,
+    y: -SPACING.md - SCORE_HEADER_HEIGHT / 2,
+  };
+
+  return (
+    <ScreenScroll onLayout={measurePane}>
+      <ScoreHeader garden={playback.garden} />
+      <GardenBoard
+        playback={playback}
+        size={boardSize}
+        scorePosition={scorePosition}
+      />
+      {children}
+    </ScreenScroll>
+  );
+}
