@@ -16,6 +16,19 @@ export interface SkillFileClient {
   hasFile(url: string): Promise<boolean>;
 }
 
+/** Web pages often exceed the size limit, which is then not the cause worth naming. */
+function convertFileError(cause: unknown): AppError {
+  const error = toAppError(cause);
+  if (!isTooLarge(error)) {
+    return error;
+  }
+  const isHtml = String(error.values.contentType).includes('html');
+  return new AppError(
+    isHtml ? 'skillFileIsHtml' : 'skillTooLarge',
+    error.message,
+  );
+}
+
 function isTooLarge(error: unknown): boolean {
   return toAppError(error).code === 'responseTooLarge';
 }
@@ -44,12 +57,7 @@ export function createSkillFileClient(
       const { status, data, request } = await client
         .get<string>(url, { ...config, maxContentLength: MAX_SKILL_BYTES })
         .catch(error => {
-          throw isTooLarge(error)
-            ? new AppError(
-                'skillTooLarge',
-                `The file exceeds maxBytes=${MAX_SKILL_BYTES}`,
-              )
-            : error;
+          throw convertFileError(error);
         });
       if (status === 404) {
         const { host } = parseHttpsUrl(request.responseURL);

@@ -4,7 +4,7 @@ import { parseHttpsUrl } from '../utils/url';
 import { createHttpError } from './httpError';
 
 const TOOL_TIMEOUT_MS = 15_000;
-export const MAX_TOOL_RESPONSE_BYTES = 256_000;
+const MAX_TOOL_RESPONSE_BYTES = 256_000;
 
 export interface SkillToolRequest {
   method: 'GET' | 'POST';

@@ -91,7 +91,11 @@ export type RequestTemplate = z.infer<typeof requestTemplateSchema>;
 const toolSchema = z
   .looseObject({
     name: identifierSchema,
-    kind: z.enum(['http', 'card', 'device']),
+    kind: z
+      .string()
+      .trim()
+      .toLowerCase()
+      .pipe(z.enum(['http', 'card', 'device'])),
   })
   .transform((tool): unknown => tool)
   .pipe(

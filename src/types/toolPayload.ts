@@ -32,7 +32,11 @@ export const toolPayloadSchema = z.discriminatedUnion('kind', [
     skillName: z.string(),
     host: z.string(),
   }),
-  z.object({ kind: z.literal('action'), request: actionRequestSchema }),
+  z.object({
+    kind: z.literal('action'),
+    skillName: z.string(),
+    request: actionRequestSchema,
+  }),
   z.object({ kind: z.literal('instructions'), skillName: z.string() }),
   z.object({
     kind: z.literal('failure'),

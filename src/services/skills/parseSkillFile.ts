@@ -10,7 +10,7 @@ function parseManifestJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    const detail = (error as SyntaxError).message;
+    const detail = (error as SyntaxError).message.replace(/\s+/g, ' ');
     throw new AppError('skillJsonInvalid', `Invalid manifest JSON: ${detail}`, {
       detail,
     });
@@ -20,7 +20,8 @@ function parseManifestJson(text: string): unknown {
 /** Parses a JSON manifest or a SKILL.md file. The content decides, since a link need not have an extension. */
 export function parseSkillFile(fileText: string): SkillManifest {
   const text = fileText.replace(PREAMBLE_PATTERN, '').trimEnd();
-  if (text.startsWith('{')) {
+  // A file that starts with a comment is meant as JSON, and gets the JSON parser's error.
+  if (/^(\{|\/[/*])/.test(text)) {
     return validateManifest(parseManifestJson(text));
   }
   if (text.startsWith('---')) {

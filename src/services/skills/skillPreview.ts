@@ -68,3 +68,10 @@ export function createSkillPreview(
   };
   return { skill, previousSkill };
 }
+
+export function isUpToDate({ skill, previousSkill }: SkillPreview): boolean {
+  return (
+    previousSkill?.url === skill.url &&
+    JSON.stringify(previousSkill?.manifest) === JSON.stringify(skill.manifest)
+  );
+}

@@ -10,7 +10,7 @@ const figureListSchema = z.array(
 );
 
 /** For example "Prep minutes" for `prep_minutes` or `prepMinutes`. */
-export function formatParameterName(name: string): string {
+export function formatIdentifier(name: string): string {
   const words = name
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/[_-]+/g, ' ')
@@ -18,7 +18,7 @@ export function formatParameterName(name: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
-export function formatValue(value: JsonValue): string {
+function formatValue(value: JsonValue): string {
   if (typeof value === 'boolean') {
     return value ? '✓' : '✗';
   }
@@ -43,7 +43,7 @@ export function createSummary(
     sections: [],
   };
   for (const [name, argument] of Object.entries(otherArguments)) {
-    const label = formatParameterName(name);
+    const label = formatIdentifier(name);
     const figures = figureListSchema.safeParse(argument).data;
     const items = (Array.isArray(argument) ? argument : [argument])
       .map(formatValue)

@@ -81,7 +81,7 @@ async function runHttpTool(
 }
 
 async function runDeviceTool(
-  { tool, toolArguments, context }: ValidCall<DeviceTool>,
+  { skill, tool, toolArguments, context }: ValidCall<DeviceTool>,
   environment: ToolEnvironment,
 ): Promise<ToolResult> {
   const request = await environment.confirmAction(
@@ -91,6 +91,7 @@ async function runDeviceTool(
   // The user may have corrected the action, so the model is told what really ran.
   return createSuccessResult(JSON.stringify(request), {
     kind: 'action',
+    skillName: skill.name,
     request,
   });
 }
