@@ -77,7 +77,7 @@ export function MobileActionsScreen(): ReactElement {
             )}
           </EmptyState>
         ) : (
-          <CommandScroll latestEntry={entries.at(-1)}>
+          <CommandScroll latestEntryId={entries.at(-1)?.id}>
             {entries.map(entry => (
               <ActionTurn key={entry.id} entry={entry} />
             ))}

@@ -71,7 +71,7 @@ export function TinyGardenScreen(): ReactElement {
           }
         >
           {isWide ? (
-            <CommandScroll latestEntry={latestEntry}>
+            <CommandScroll latestEntryId={latestEntry?.id}>
               <GardenWelcome />
               {entries.map(entry => (
                 <GardenTurn key={entry.id} entry={entry} />
