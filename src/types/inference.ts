@@ -85,4 +85,6 @@ export interface InferenceRunner {
    * Never rejects.
    */
   prefill(prompt: Prompt, options?: CallOptions): Promise<void>;
+  /** Loads the projector while the user records or picks media, under the same rules as `prefill`. */
+  preloadProjector(signal?: AbortSignal): Promise<void>;
 }

@@ -176,6 +176,13 @@ export function createInferenceRunner({
       ).finally(keepAwake.acquire());
     },
 
+    preloadProjector: signal =>
+      enqueueIdleJob(async context => {
+        if (!(await device.isLowPowerMode())) {
+          await context.loadProjector();
+        }
+      }, signal),
+
     async prefill(prompt, { cacheId, signal: callerSignal } = {}) {
       await enqueueIdleJob(async (context, signal) => {
         if (await device.isLowPowerMode()) {

@@ -7,7 +7,9 @@ import type { PromptCache } from './promptCache';
 /** Tracks what one native context holds besides the weights: the projector and a conversation's KV cache. */
 export interface LoadedContext {
   session: LoadedModelSession;
-  /** Loads the projector when `prompt` is the first with media. */
+  /** Has no effect when the projector is in memory. */
+  loadProjector(): Promise<void>;
+  /** Loads the projector when `prompt` has media. */
   prepareMedia(prompt: Prompt): Promise<void>;
   /** Restores the file of `cacheId` unless its cache is in memory. Undefined stands for work without a file. */
   selectCache(cacheId: string | undefined): Promise<void>;
@@ -33,28 +35,35 @@ export function createLoadedContext(
   let selectedCacheId: string | undefined;
   let isCacheChanged = false;
 
+  async function loadProjector(): Promise<void> {
+    if (isProjectorLoaded) {
+      return;
+    }
+    const projector = model.files.find(file => file.role === 'projector');
+    if (projector === undefined) {
+      throw new AppError(
+        'projectorMissing',
+        `modelId=${model.id} has no projector file`,
+        { name: model.name },
+      );
+    }
+    try {
+      await engine.loadProjector(fileSystem.getAbsolutePath(projector.path));
+    } catch (cause) {
+      throw new AppError('projectorLoadFailed', toAppError(cause).message, {
+        name: model.name,
+      });
+    }
+    isProjectorLoaded = true;
+  }
+
   return {
     session,
+    loadProjector,
     async prepareMedia(prompt) {
-      if (isProjectorLoaded || !hasMedia(prompt)) {
-        return;
+      if (hasMedia(prompt)) {
+        await loadProjector();
       }
-      const projector = model.files.find(file => file.role === 'projector');
-      if (projector === undefined) {
-        throw new AppError(
-          'projectorMissing',
-          `modelId=${model.id} has no projector file`,
-          { name: model.name },
-        );
-      }
-      try {
-        await engine.loadProjector(fileSystem.getAbsolutePath(projector.path));
-      } catch (cause) {
-        throw new AppError('projectorLoadFailed', toAppError(cause).message, {
-          name: model.name,
-        });
-      }
-      isProjectorLoaded = true;
     },
     async selectCache(cacheId) {
       if (cacheId !== selectedCacheId) {

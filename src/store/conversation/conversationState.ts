@@ -38,6 +38,7 @@ export interface ConversationState {
   openConversation(id: string): void;
   loadOlderMessages(): void;
   loadMoreHistory(): void;
+  countConversations(): number;
   /** Searches titles and text, newest first, without blocking a frame. */
   searchHistory(query: string, signal: AbortSignal): Promise<SearchMatch[]>;
   renameConversation(id: string, title: string): void;

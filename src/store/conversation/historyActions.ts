@@ -9,6 +9,7 @@ const HISTORY_PAGE_SIZE = 40;
 type HistoryActions = Pick<
   ConversationState,
   | 'loadMoreHistory'
+  | 'countConversations'
   | 'searchHistory'
   | 'renameConversation'
   | 'deleteConversation'
@@ -66,6 +67,7 @@ export function createHistoryActions(scope: ConversationScope): HistoryActions {
       }
       store.setState({ history, hasMoreHistory: remainingIds.length > 0 });
     },
+    countConversations: () => repository.conversations.getIds().length,
     searchHistory: (query, signal) =>
       searchConversations(repository, context.services.clock, query, signal),
     renameConversation: (id, title) =>
