@@ -5,28 +5,18 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
-  useCallback,
-  useEffect,
-  useLayoutEffect,
   useMemo,
-  useRef,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MOTION, RADII, SPACING } from '../../theme/tokens';
 import { SheetBody, type SheetBodyProps } from './SheetBody';
+import { useSheetLifecycle } from './useSheetLifecycle';
 
 const MAX_WIDTH = 560;
 const MIN_HEIGHT = 80;
@@ -34,10 +24,7 @@ const OPEN_ANIMATION = {
   duration: MOTION.sheetOpenMs,
   easing: Easing.out(Easing.cubic),
 };
-const CLOSE_ANIMATION = {
-  duration: MOTION.sheetCloseMs,
-  easing: Easing.out(Easing.quad),
-};
+const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
 export interface SheetProps extends SheetBodyProps {
   isOpen: boolean;
@@ -51,54 +38,12 @@ export function SheetModal({
   onAfterClose,
   ...bodyProps
 }: SheetProps): ReactElement {
-  const { onClose, variant } = bodyProps;
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isDismissedRef = useRef(false);
-
-  // The library keeps the first `onDismiss` that it sees during an animation.
-  const dismissHandlerRef = useRef<(() => void) | null>(null);
-  useLayoutEffect(() => {
-    dismissHandlerRef.current = () => {
-      isDismissedRef.current = true;
-      if (isOpen) {
-        onClose();
-      }
-      onAfterClose?.();
-    };
-    return () => {
-      dismissHandlerRef.current = null;
-    };
+  const { variant } = bodyProps;
+  const lifecycleProps = useSheetLifecycle({
+    isOpen,
+    onClose: bodyProps.onClose,
+    onAfterClose,
   });
-  const handleDismiss = useCallback(() => dismissHandlerRef.current?.(), []);
-
-  // A layout effect dismisses before the portal updates, so the content stays as it was while it slides away.
-  useLayoutEffect(() => {
-    Keyboard.dismiss();
-    if (isOpen) {
-      modalRef.current?.present();
-    } else if (!isDismissedRef.current) {
-      modalRef.current?.dismiss(CLOSE_ANIMATION);
-    }
-  }, [isOpen]);
-
-  // Subscribing once per presentation keeps the topmost sheet first in line.
-  const onCloseRef = useRef(onClose);
-  useLayoutEffect(() => {
-    onCloseRef.current = onClose;
-  });
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onCloseRef.current();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isOpen]);
 
   const windowSize = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + SPACING.xl;
@@ -112,7 +57,7 @@ export function SheetModal({
 
   return (
     <BottomSheetModal
-      ref={modalRef}
+      {...lifecycleProps}
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
@@ -133,14 +78,11 @@ export function SheetModal({
       style={{
         marginHorizontal: Math.max(0, (windowSize.width - MAX_WIDTH) / 2),
       }}
-      onDismiss={handleDismiss}
     >
       <SheetBody {...bodyProps} onMeasure={setBodyHeight} />
     </BottomSheetModal>
   );
 }
-
-const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
 function ModalLayer({ children }: PropsWithChildren): ReactElement {
   return (
