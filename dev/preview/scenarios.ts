@@ -1,3 +1,4 @@
+import { createLoadMarker } from '../../src/services/inference/loadMarker';
 import { installModel } from '../samples/installModel';
 import { SAMPLE_SEEDERS } from '../samples/sampleSeeders';
 import type { StandIns } from '../standIns/createStandIns';
@@ -73,6 +74,16 @@ export const SCENARIOS = {
   loadFailure: {
     label: 'First load fails',
     apply: ({ engine }) => engine.failNext('load'),
+  },
+  interruptedLoad: {
+    label: 'Crashed while loading',
+    apply(services) {
+      const { id } = installModel(services);
+      createLoadMarker(services.storage).write({
+        modelId: id,
+        settings: { backend: 'gpu', threadCount: 4, contextLength: 4096 },
+      });
+    },
   },
   replyFailure: {
     label: 'First reply fails',

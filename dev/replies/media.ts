@@ -27,7 +27,7 @@ const PHOTO_ANSWERS: [RegExp, string][] = [
 ];
 
 /** One for each 30-second chunk, in turn. */
-const TRANSCRIPT_PARTS = [
+export const TRANSCRIPT_PARTS = [
   'Pick up the seedlings on Thursday, and ask whether the greenhouse order has shipped. We need twelve trays of basil and about as many of thyme.',
   'If the weather holds, we can plant the south bed on Saturday morning. Bring the long hose, because the tap by the shed is still broken.',
   'One more thing: the market opens at eight this week, not at nine.',

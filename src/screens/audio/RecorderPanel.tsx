@@ -1,0 +1,116 @@
+import Mic from 'lucide-react-native/icons/mic';
+import Square from 'lucide-react-native/icons/square';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/shared/AppText';
+import { IconButton } from '../../components/shared/IconButton';
+import { Panel } from '../../components/shared/Panel';
+import { StatusPill } from '../../components/shared/StatusPill';
+import { ProgressRing } from '../../components/visual/ProgressRing';
+import { useAppStore } from '../../hooks/useAppContext';
+import { MAX_CHUNK_SEC } from '../../services/audio/chunking';
+import { formatDuration } from '../../services/audio/formatDuration';
+import { isScribeBusy } from '../../store/transcript/transcriptState';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { useScribeActions } from './useScribeActions';
+import { Waveform } from './Waveform';
+
+/** The pill counts down from this many seconds before the limit. */
+const COUNTDOWN_SEC = 10;
+/** Below this window height the waveform shrinks, so that the button stays in view. */
+const SHORT_WINDOW_HEIGHT = 700;
+
+export function RecorderPanel(): ReactElement {
+  const { t } = useTranslation('audio');
+  const { startRecording, finishRecording, cancelCapture } = useScribeActions();
+  const recording = useAppStore('transcripts', ({ capture }) =>
+    capture.status === 'recording' ? capture : null,
+  );
+  const isBusy = useAppStore('transcripts', isScribeBusy);
+  const hasJob = useAppStore('transcripts', ({ job }) => job !== null);
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const durationSec = recording?.durationSec ?? 0;
+  const remainingSec = Math.ceil(MAX_CHUNK_SEC - durationSec);
+  const recordingLabel =
+    remainingSec > COUNTDOWN_SEC
+      ? t('recorder.recording')
+      : t('recorder.secondsLeft', { count: remainingSec });
+  const idleLabel = t(hasJob ? 'recorder.busy' : 'recorder.ready');
+
+  return (
+    <Panel style={styles.panel}>
+      <View>
+        <StatusPill
+          label={recording ? recordingLabel : idleLabel}
+          accent={recording ? 'error' : 'audio'}
+          isBusy={hasJob}
+        />
+      </View>
+      <Waveform
+        bars={recording?.waveform ?? []}
+        height={isShortWindow ? 44 : 76}
+      />
+      <AppText
+        variant="metric"
+        role="timer"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        tone={recording ? 'text' : 'muted'}
+        style={styles.time}
+      >
+        {formatDuration(durationSec)}
+        <AppText
+          variant="code"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {` / ${formatDuration(MAX_CHUNK_SEC)}`}
+        </AppText>
+      </AppText>
+      <View style={styles.controls}>
+        <View style={styles.sideControl}>
+          {recording && (
+            <IconButton
+              icon={Trash}
+              label={t('recorder.discard')}
+              onPress={cancelCapture}
+            />
+          )}
+        </View>
+        <ProgressRing
+          progress={durationSec / MAX_CHUNK_SEC}
+          label={t('recorder.progress')}
+          size={86}
+          strokeWidth={4}
+          accent="audio"
+        >
+          <IconButton
+            variant="filled"
+            accent="audio"
+            size={68}
+            icon={recording ? Square : Mic}
+            isIconFilled={recording !== null}
+            label={t(recording ? 'recorder.finish' : 'recorder.start')}
+            isDisabled={isBusy && recording === null}
+            onPress={recording ? finishRecording : startRecording}
+          />
+        </ProgressRing>
+        <View style={styles.sideControl} />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.lg,
+    paddingHorizontal: 20,
+  },
+  time: { fontSize: 32, lineHeight: 38 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
+  sideControl: { width: MIN_TOUCH_SIZE },
+});

@@ -1,0 +1,98 @@
+import { createStore } from 'zustand/vanilla';
+import { DIRECTORIES } from '../config/directories';
+import {
+  removeChunkFiles,
+  removeOrphanChunks,
+} from '../services/audio/audioFiles';
+import { createTranscriptRecords } from '../services/audio/transcriptRecords';
+import { createStoredValue } from '../services/storage/storedValue';
+import { scribeOptionsSchema } from '../types/transcript';
+import type { StoreContext } from './storeContext';
+import { createCaptureActions } from './transcript/captureActions';
+import { createPlaybackActions } from './transcript/playbackActions';
+import { createTranscriptionActions } from './transcript/transcriptionActions';
+import type {
+  TranscriptState,
+  TranscriptStore,
+} from './transcript/transcriptState';
+
+export type { TranscriptState };
+
+export function createTranscriptStore(context: StoreContext): TranscriptStore {
+  const { storage, fileSystem } = context.services;
+  const { showError } = context.notices.getState();
+  const records = createTranscriptRecords(storage);
+  const storedOptions = createStoredValue(
+    storage,
+    'scribeOptions',
+    scribeOptionsSchema,
+  );
+  removeOrphanChunks(fileSystem, records.getIds).catch(showError);
+
+  return createStore<TranscriptState>((set, get, store) => ({
+    options: storedOptions.read() ?? { mode: 'transcribe', targetLang: 'en' },
+    transcripts: [],
+    hasMoreTranscripts: true,
+    openTranscriptId: null,
+    capture: { status: 'idle' },
+    job: null,
+    playback: null,
+    ...createCaptureActions(context, store, records),
+    ...createTranscriptionActions(context, store, records),
+    ...createPlaybackActions(context, store),
+
+    setOptions(changes) {
+      set({ options: { ...get().options, ...changes } });
+      try {
+        storedOptions.write(get().options);
+      } catch (error) {
+        showError(error);
+      }
+    },
+
+    loadTranscripts(minCount) {
+      if (!get().hasMoreTranscripts || get().transcripts.length >= minCount) {
+        return;
+      }
+      const transcripts = [...get().transcripts];
+      const loadedIds = new Set(transcripts.map(transcript => transcript.id));
+      const remainingIds = records.getIds().filter(id => !loadedIds.has(id));
+      while (transcripts.length < minCount && remainingIds.length > 0) {
+        transcripts.push(...records.readMany(remainingIds.splice(-1)));
+      }
+      set({ transcripts, hasMoreTranscripts: remainingIds.length > 0 });
+    },
+
+    openTranscript: id => set({ openTranscriptId: id }),
+
+    async deleteTranscript(id) {
+      if (get().playback?.transcriptId === id) {
+        get().stopPlayback();
+      }
+      if (get().job?.transcriptId === id) {
+        await get().stopTranscription();
+      }
+      const chunkCount = records.read(id)?.chunks.length ?? 0;
+      // The record goes first: files without a record are removed at the next launch.
+      records.remove(id);
+      set(({ transcripts, openTranscriptId }) => ({
+        transcripts: transcripts.filter(transcript => transcript.id !== id),
+        openTranscriptId: openTranscriptId === id ? null : openTranscriptId,
+      }));
+      await removeChunkFiles(fileSystem, id, chunkCount);
+    },
+
+    async deleteAllTranscripts() {
+      get().cancelCapture();
+      get().stopPlayback();
+      await get().stopTranscription();
+      records.remove(...records.getIds());
+      set({
+        transcripts: [],
+        hasMoreTranscripts: false,
+        openTranscriptId: null,
+      });
+      await fileSystem.remove(DIRECTORIES.audio);
+    },
+  }));
+}
