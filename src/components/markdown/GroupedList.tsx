@@ -1,10 +1,4 @@
-import {
-  Fragment,
-  memo,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 const GROUP_SIZE = 8;
@@ -14,7 +8,7 @@ interface GroupedListProps<Item> {
   /** Must keep its identity between renders. */
   renderItem: (item: Item, index: number) => ReactNode;
   /** Wraps each group. Pass Fragment inside a Text. */
-  Wrapper?: ComponentType<{ children: ReactNode }>;
+  Wrapper?: typeof View | typeof Fragment;
 }
 
 interface GroupProps<Item> extends Required<GroupedListProps<Item>> {

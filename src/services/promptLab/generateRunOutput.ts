@@ -1,0 +1,41 @@
+import type { InferenceRunner } from '../../types/inference';
+import type { PromptRun } from '../../types/promptRun';
+import { toAppError } from '../../utils/appError';
+import { createSingleTurnPrompt } from './templates';
+
+/** Resolves with the run in its final state, also after a stop or an error. */
+export async function generateRunOutput(
+  inference: InferenceRunner,
+  run: PromptRun,
+  signal: AbortSignal,
+  onProgress: (run: PromptRun) => void,
+): Promise<PromptRun> {
+  let output = '';
+  try {
+    const { text, tokensPerSec, ttftMs, finishReason } =
+      await inference.generate(
+        { prompt: createSingleTurnPrompt(run.prompt), params: run.params },
+        {
+          signal,
+          isCacheCleared: true,
+          onOutput(partial) {
+            output = partial.text;
+            onProgress({ ...run, output });
+          },
+        },
+      );
+    const isTruncated =
+      finishReason === 'maxTokens' || finishReason === 'contextFull';
+    return {
+      ...run,
+      output: text,
+      tokensPerSec,
+      ttftMs,
+      isTruncated,
+      status: finishReason === 'stopped' ? 'stopped' : 'done',
+    };
+  } catch (cause) {
+    const { code, values } = toAppError(cause, 'generationFailed');
+    return { ...run, output, status: 'error', error: { code, values } };
+  }
+}
