@@ -18,6 +18,6 @@ export async function askWithSkills(user: User, text: string) {
 /** From the skill list: enters `link` in "Load from URL" and asks for the preview. */
 export async function previewSkillLink(user: User, link: string) {
   await pressButton(user, 'Load from URL');
-  await enterText(user, 'Skill link', link);
+  enterText('Skill link', link);
   await pressButton(user, 'Preview');
 }

@@ -1,6 +1,8 @@
 import { parseHttpsUrl, type ParsedUrl } from '../../utils/url';
 
 const DIRECTORY_FILE_NAMES = ['SKILL.md', 'manifest.json'];
+/** From the first to the last character that is no white space, quote or angle bracket. */
+const UNWRAPPED_LINK_PATTERN = /[^\s<>"'`\u200b][\s\S]*[^\s<>"'`\u200b]/;
 const FILE_PATH_PATTERN = /\.(json|md)$/i;
 /** Groups: owner and repository, then the ref with the path below it. */
 const GITHUB_PATH_PATTERN =
@@ -9,7 +11,7 @@ const GIST_PATH_PATTERN = /^\/[^/]+\/[0-9a-f]+$/;
 
 /** Accepts a link as it is pasted: inside quotes or angle brackets, or without its scheme. */
 function parseLink(link: string): ParsedUrl {
-  const text = link.replace(/^[\s<"'`\u200b]+|[\s>"'`\u200b]+$/g, '');
+  const text = UNWRAPPED_LINK_PATTERN.exec(link)?.[0] ?? '';
   const startsWithHost = /^[\w-]+(\.[\w-]+)+(:\d+)?(\/|$)/.test(text);
   return parseHttpsUrl(startsWithHost ? `https://${text}` : text);
 }

@@ -5,6 +5,20 @@ import { AppError } from '../../utils/appError';
 const DOCUMENT_PATTERN =
   /^---+[ \t]*\n([\s\S]*?)^(?:---+|\.\.\.)[ \t]*$([\s\S]*)/m;
 
+/** No valid field is this long, and the YAML parser would block the app for a second on 64 KB. */
+const MAX_YAML_LENGTH = 4096;
+
+function parseYamlString(source: string): string | undefined {
+  if (source.length > MAX_YAML_LENGTH) {
+    return undefined;
+  }
+  // The failsafe schema keeps `1.10` and `no` as written.
+  const document = parseDocument(`value: ${source}`, { schema: 'failsafe' });
+  const value =
+    document.errors.length === 0 ? document.get('value') : undefined;
+  return typeof value === 'string' ? value : undefined;
+}
+
 /**
  * Parses each top-level entry by itself, and takes it literally when it is not a YAML string. Published
  * skills often hold invalid YAML, such as `description: Use when: the user asks`.
@@ -14,17 +28,10 @@ function readEntry(frontMatter: string, key: string): string | undefined {
     `^["']?${key}["']?[ \\t]*:(.*(?:\\n(?:[ \\t].*|$))*)`,
     'im',
   );
-  const source = entryPattern.exec(frontMatter)?.[1];
-  if (source === undefined) {
-    return undefined;
-  }
-  // The failsafe schema keeps `1.10` and `no` as written.
-  const document = parseDocument(`value: ${source}`, { schema: 'failsafe' });
-  const value =
-    document.errors.length === 0 ? document.get('value') : undefined;
-  return (typeof value === 'string' ? value : source)
-    .replace(/\s+/g, ' ')
-    .trim();
+  const source = entryPattern.exec(frontMatter)?.[1]?.trimEnd();
+  return (
+    source && (parseYamlString(source) ?? source).replace(/\s+/g, ' ').trim()
+  );
 }
 
 /** Returns the unvalidated manifest of a SKILL.md file that starts with its front matter. */

@@ -13,7 +13,7 @@ function listScriptPaths(instructions: string): string[] {
     // run_js takes the name of a page in scripts/, and defaults to index.html.
     const pageNames = [
       'index.html',
-      ...(instructions.match(/[\w-]{1,64}\.html\b/g) ?? []),
+      ...(instructions.match(/\b[\w-]{1,64}\.html\b/g) ?? []),
     ];
     paths.unshift(...pageNames.map(name => `scripts/${name}`));
   }

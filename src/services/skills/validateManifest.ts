@@ -17,11 +17,30 @@ import {
 import { parseUrlTemplate } from './requestTemplate';
 import { listPlaceholders } from './template';
 
+const MAX_JSON_DEPTH = 20;
 /** Headers that select the server or frame the request. */
 const RESERVED_HEADER_PATTERN =
   /^(host|cookie|connection|content-length|transfer-encoding|proxy-.*)$/i;
 const HEADER_NAME_PATTERN = /^[\w-]+$/;
 const HEADER_VALUE_PATTERN = /^[\x20-\x7e]*$/;
+
+/** Templates and defaults are processed recursively, so unbounded nesting would overflow the stack. */
+function assertNestingDepth(value: unknown, path: FieldPath): void {
+  if (typeof value !== 'object' || value === null) {
+    return;
+  }
+  if (path.length > MAX_JSON_DEPTH) {
+    throw createFieldError('skillFieldTooDeep', path, {
+      limit: MAX_JSON_DEPTH,
+    });
+  }
+  for (const [key, child] of Object.entries(value)) {
+    assertNestingDepth(child, [
+      ...path,
+      Array.isArray(value) ? Number(key) : key,
+    ]);
+  }
+}
 
 function assertDeclared(
   names: string[],
@@ -98,6 +117,7 @@ function validateDeviceTool(tool: DeviceTool, path: FieldPath): void {
 
 /** Throws an AppError whose `values.field` is the path of the failing field. */
 export function validateManifest(value: unknown): SkillManifest {
+  assertNestingDepth(value, []);
   const result = manifestSchema.safeParse(value, { reportInput: true });
   if (!result.success) {
     throw convertZodError(result.error);

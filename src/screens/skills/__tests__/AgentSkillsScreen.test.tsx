@@ -9,8 +9,14 @@ import {
   askWithSkills,
   renderAgentSkills,
 } from '../../../../test/helpers/skillScreens';
+import {
+  PHONE_WINDOW,
+  setWindowSize,
+} from '../../../../test/helpers/windowSize';
 
 const QUESTION = 'Who designed the Eiffel Tower?';
+
+beforeEach(() => setWindowSize(PHONE_WINDOW));
 
 function goOffline(services) {
   return actAndFlush(() => services.network.setStatus({ isOnline: false }));

@@ -6,8 +6,15 @@ import { actAndFlush, renderTask } from '../../../../test/helpers/renderApp';
 import { serveUrl } from '../../../../test/helpers/skillRuntime';
 import { previewSkillLink } from '../../../../test/helpers/skillScreens';
 import { createTestServices } from '../../../../test/helpers/testServices';
+import {
+  PHONE_WINDOW,
+  setWindowSize,
+  TABLET_WINDOW,
+} from '../../../../test/helpers/windowSize';
 
 const WEATHER_URL = 'https://skills.example/weather.json';
+
+beforeEach(() => setWindowSize(PHONE_WINDOW));
 
 async function renderSkillList(storedManifest) {
   const services = createTestServices();
@@ -143,4 +150,12 @@ describe('Browse community', () => {
 
     expect(screen.getByText('Needs internet')).toBeOnTheScreen();
   });
+});
+
+test('shows the details beside the list on a tablet', async () => {
+  setWindowSize(TABLET_WINDOW);
+
+  await renderSkillList();
+
+  expect(screen.getByText('search_wikipedia(query)')).toBeOnTheScreen();
 });

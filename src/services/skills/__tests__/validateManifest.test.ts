@@ -195,3 +195,13 @@ test('refuses a body on a GET request', () => {
     getToolError(createHttpTool('https://api.example/', { body: {} })).code,
   ).toBe('skillBodyNeedsPost');
 });
+
+test('refuses a body that is nested 30,000 levels deep', () => {
+  const body = JSON.parse('['.repeat(30_000) + ']'.repeat(30_000));
+
+  expect(
+    getToolError(
+      createHttpTool('https://api.example/', { method: 'POST', body }),
+    ).code,
+  ).toBe('skillFieldTooDeep');
+});
