@@ -22,6 +22,8 @@ export async function runOnEngineHost<Result>(
   await buildAddon();
   replaceReactNative();
   installLlamaBindings();
+  // Node reports a fatal error through C's stderr, which now goes to the engine's log.
+  process.on('uncaughtExceptionMonitor', error => console.error(error));
   // A pending native call does not keep the event loop alive.
   const keepAliveTimer = setInterval(() => {}, 60_000);
   try {

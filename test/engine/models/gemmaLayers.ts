@@ -87,7 +87,7 @@ export function addGemmaLayers(
     const getName = (name: string): string =>
       `blk.${layerIndex}.${name}.weight`;
     addConstant(getName('attn_norm'), [width]);
-    addConstant(getName('attn_q_norm'), [headWidth], 2 / Math.sqrt(headWidth));
+    addConstant(getName('attn_q_norm'), [headWidth], 4 / Math.sqrt(headWidth));
     addMatrix(getName('attn_q'), [width, headWidth * HEAD_COUNT]);
     addMatrix(getName('attn_output'), [headWidth * HEAD_COUNT, width]);
     // A drafter reads the keys and values of its target.

@@ -10,9 +10,9 @@ import { indexRows, restrictToTwoLetters } from './outputRows';
 import { createSuccessorMap, type ReplyScript } from './replyScript';
 import { createTensorBuilder } from './tensorBuilder';
 import {
+  createSubwords,
   createTokenizerMetadata,
   createVocabulary,
-  isAlphanumeric,
   type Token,
 } from './vocabulary';
 
@@ -65,10 +65,11 @@ export function createScriptedModel(
   return { metadata, tensors: builder.tensors };
 }
 
-/** The embeddings are also the output matrix, so attenuated rows are never generated. */
+/** Generates digits only: the embeddings are also the output matrix, and all other rows are attenuated. */
 export function createTimingModel(): GgufFile {
-  const vocabulary = createVocabulary(TIMING_SHAPE.vocabularySize);
-  const isGenerated = vocabulary.map(isAlphanumeric);
+  const subwords = createSubwords();
+  const vocabulary = createVocabulary(TIMING_SHAPE.vocabularySize, subwords);
+  const isGenerated = vocabulary.map(token => /^\d$/.test(token.text));
   const builder = createTensorBuilder(1);
   builder.addQuantized(
     'token_embd.weight',
@@ -82,7 +83,7 @@ export function createTimingModel(): GgufFile {
   });
   const metadata = {
     ...createGemmaMetadata('gemma4', TIMING_SHAPE),
-    ...createTokenizerMetadata(vocabulary),
+    ...createTokenizerMetadata(vocabulary, subwords),
   };
   return { metadata, tensors: builder.tensors };
 }

@@ -29,7 +29,8 @@ export function restrictToTwoLetters(
   vocabulary: Token[],
 ): void {
   const getRow = indexRows(output, vocabulary);
-  const row = getRow('a').slice();
+  // Most rows favour one letter whatever the prompt; this one splits them evenly.
+  const row = getRow('m').slice();
   output.fill(0);
   getRow('a').set(row);
   getRow('b').set(row.map(value => -value));

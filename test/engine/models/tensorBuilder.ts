@@ -2,8 +2,8 @@ import type { Tensor } from './gguf';
 
 const Q8_BLOCK_LENGTH = 32;
 const Q8_BLOCK_BYTES = 34;
-/** Exponents of a Q8_0 block's float16 scale. */
-const Q8_EXPONENTS = { normal: -11, attenuated: -14 };
+/** Scales of a Q8_0 block as float16 bits: 2^-11 and 2^-18. */
+const Q8_SCALES = { normal: 0x1000, attenuated: 0x0040 };
 
 type Shape = [rowLength: number, ...rest: number[]];
 
@@ -13,7 +13,7 @@ export interface TensorBuilder {
   addConstant(name: string, shape: Shape, value?: number): void;
   /** Float32. Returns the values, which the caller may change. */
   addRandom(name: string, shape: Shape, scale?: number): Float32Array;
-  /** Q8_0. An attenuated row is 8 times smaller than the others. */
+  /** Q8_0. An attenuated row is 128 times smaller than the others. */
   addQuantized(
     name: string,
     shape: Shape,
@@ -68,10 +68,8 @@ export function createTensorBuilder(seed: number): TensorBuilder {
       for (let block = 0; block < blockCount; block++) {
         const start = block * Q8_BLOCK_BYTES;
         const rowIndex = Math.floor((block * Q8_BLOCK_LENGTH) / shape[0]);
-        const exponent =
-          Q8_EXPONENTS[isRowAttenuated(rowIndex) ? 'attenuated' : 'normal'];
-        // A float16 power of two: the exponent, biased by 15, above 10 mantissa bits.
-        data.writeUInt16LE((exponent + 15) << 10, start);
+        const scale = isRowAttenuated(rowIndex) ? 'attenuated' : 'normal';
+        data.writeUInt16LE(Q8_SCALES[scale], start);
         for (let index = 2; index < Q8_BLOCK_BYTES; index++) {
           data[start + index] = getRandom() * 127;
         }

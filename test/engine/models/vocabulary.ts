@@ -32,7 +32,7 @@ function getByteToken(byte: number): string {
   return `<0x${byte.toString(16).toUpperCase().padStart(2, '0')}>`;
 }
 
-/** Text is tokenized one character at a time. `extraTexts` can only be generated. */
+/** Text is tokenized one character at a time, unless merges lead to `extraTexts`. */
 export function createVocabulary(
   minSize: number,
   extraTexts: string[] = [],
@@ -46,8 +46,9 @@ export function createVocabulary(
     ...createTokens('byte', createRange(0, 256).map(getByteToken)),
     ...createTokens('normal', [...asciiTexts, '\n', '▁', '▁▁']),
   ];
-  for (const text of extraTexts) {
-    if (!tokens.some(token => token.text === text)) {
+  const baseTexts = new Set(tokens.map(token => token.text));
+  for (const text of new Set(extraTexts)) {
+    if (!baseTexts.has(text)) {
       tokens.push({ text, type: 'normal' });
     }
   }
@@ -62,7 +63,27 @@ export function isAlphanumeric(token: Token): boolean {
   return /^[A-Za-z0-9]$/.test(token.text);
 }
 
-export function createTokenizerMetadata(vocabulary: Token[]): Metadata {
+/**
+ * Every run of up to three lower-case letters, with or without a leading space,
+ * in the order of its merge. English then takes about one token per three characters.
+ */
+export function createSubwords(): string[] {
+  const letters = [...'abcdefghijklmnopqrstuvwxyz'];
+  const appendLetters = (texts: string[]): string[] =>
+    texts.flatMap(text => letters.map(letter => text + letter));
+  const pairs = appendLetters(letters);
+  const runs = [...appendLetters(pairs), ...pairs];
+  return [...[...runs, ...letters].map(run => `▁${run}`), ...runs];
+}
+
+/** Each of `subwords` is merged from its last character and the rest. */
+export function createTokenizerMetadata(
+  vocabulary: Token[],
+  subwords: string[] = [],
+): Metadata {
+  const merges = ['▁▁', ...subwords].map(
+    text => `${text.slice(0, -1)} ${text.slice(-1)}`,
+  );
   return {
     'tokenizer.ggml.model': 'gemma4',
     'tokenizer.ggml.tokens': {
@@ -73,7 +94,7 @@ export function createTokenizerMetadata(vocabulary: Token[]): Metadata {
       type: 'i32',
       value: vocabulary.map(token => TOKEN_TYPES[token.type]),
     },
-    'tokenizer.ggml.merges': { type: 'string', value: ['▁ ▁'] },
+    'tokenizer.ggml.merges': { type: 'string', value: merges },
     'tokenizer.ggml.padding_token_id': CONTROL_TOKENS.indexOf('<pad>'),
     'tokenizer.ggml.eos_token_id': CONTROL_TOKENS.indexOf('<eos>'),
     'tokenizer.ggml.bos_token_id': CONTROL_TOKENS.indexOf('<bos>'),
