@@ -27,8 +27,9 @@ function createWorkletsPlugin(): Plugin {
     enforce: 'pre',
     transform: {
       filter: {
-        id: { include: /\.tsx?$/, exclude: /node_modules/ },
-        code: /react-native-reanimated|['"]worklet['"]/,
+        // The sheet library's dependency arrays are incomplete: without the plugin a sheet ignores a resize.
+        id: { include: /\.tsx?$|@gorhom\/bottom-sheet\/.*\.js$/ },
+        code: /\buse(Animated[A-Z]\w+|DerivedValue)\(|['"]worklet['"]/,
       },
       async handler(code, filename) {
         const result = await transformAsync(code, {
@@ -53,7 +54,13 @@ export default defineConfig({
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: {
+    rolldownOptions: {
+      plugins: [createWorkletsPlugin()],
+      resolve: { extensions },
+      moduleTypes,
+    },
+  },
   build: {
     minify: false,
     reportCompressedSize: false,
