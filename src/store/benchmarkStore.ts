@@ -43,9 +43,13 @@ const DEFAULT_CONFIG: BenchmarkConfig = {
 };
 
 export type BenchmarkProgress =
-  | { phase: 'loading' | 'applying' }
-  | { phase: 'measuring'; samples: BenchmarkSample[]; runCount: number }
-  | { phase: 'optimizing'; trials: Trial[]; choices: ProcessorChoice[] };
+  | {
+      kind: 'benchmark';
+      isLoaded: boolean;
+      samples: BenchmarkSample[];
+      runCount: number;
+    }
+  | { kind: 'optimization'; trials: Trial[]; choices: ProcessorChoice[] };
 
 export interface BenchmarkState {
   config: BenchmarkConfig;
@@ -122,6 +126,7 @@ export function createBenchmarkStore(
     async function runJob(
       model: Model,
       request: BenchmarkRequest,
+      progress: BenchmarkProgress,
       work: (job: MeasurementJob) => Promise<void>,
     ): Promise<void> {
       if (get().progress !== null) {
@@ -140,7 +145,7 @@ export function createBenchmarkStore(
       const { signal } = controller;
       const releaseKeepAwake = context.keepAwake.acquire();
       set({
-        progress: { phase: 'loading' },
+        progress,
         failure: null,
         optimization: null,
       });
@@ -179,17 +184,11 @@ export function createBenchmarkStore(
         const report = await findFastestSettings(
           job,
           current,
-          (trials, choices) => {
-            if (!signal.aborted) {
-              set({ progress: { phase: 'optimizing', trials, choices } });
-            }
-          },
+          (trials, choices) =>
+            set({ progress: { kind: 'optimization', trials, choices } }),
         );
         saveProcessorChoice(model.id, report.after);
-        set({
-          optimization: { modelId: model.id, report },
-          progress: { phase: 'applying' },
-        });
+        set({ optimization: { modelId: model.id, report } });
         await modelSession.load(model);
       } catch (error) {
         if (!signal.aborted) {
@@ -231,11 +230,15 @@ export function createBenchmarkStore(
       },
       runBenchmark(model) {
         const { config } = get();
-        return runJob(model, config, async job => {
+        const progress: BenchmarkProgress = {
+          kind: 'benchmark',
+          isLoaded: false,
+          samples: [],
+          runCount: config.runs,
+        };
+        return runJob(model, config, progress, async job => {
           const run = await measureModel(job, config, samples =>
-            set({
-              progress: { phase: 'measuring', samples, runCount: config.runs },
-            }),
+            set({ progress: { ...progress, isLoaded: true, samples } }),
           );
           loadFirstPage();
           reportFailure(notices, () => records.save(run));
@@ -246,7 +249,13 @@ export function createBenchmarkStore(
           });
         });
       },
-      optimizeModel: model => runJob(model, TRIAL_REQUEST, optimize),
+      optimizeModel: model =>
+        runJob(
+          model,
+          TRIAL_REQUEST,
+          { kind: 'optimization', trials: [], choices: [] },
+          optimize,
+        ),
       resetOptimization(modelId) {
         reportFailure(notices, () => {
           saveProcessorChoice(modelId, null);

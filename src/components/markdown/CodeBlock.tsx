@@ -23,7 +23,7 @@ const CodeChunk = memo(function CodeChunk({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <AppText variant="code" selectable>
+    <AppText variant="code" selectable style={styles.code}>
       {highlightCode(chunk.replace(/^\n/, ''), language).map(
         ({ role, text }, index) =>
           role === 'plain' ? (
@@ -77,6 +77,8 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
   },
   language: { flex: 1 },
   lines: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  // Without this, JetBrains Mono draws === and != as single symbols.
+  code: { fontVariant: ['no-contextual'] },
   comment: { color: colors.muted },
   keyword: { color: accents.skills.color },
   string: { color: accents.image.color },

@@ -18,6 +18,9 @@ const FORMULA_SCALE = 1.1;
 /** Share of the window that a line of a message is sure to have. */
 const MAX_INLINE_WIDTH_FRACTION = 0.7;
 
+/** Any deeper, and an inline formula would overlap the next line. */
+const MAX_INLINE_DEPTH_EM = 0.4;
+
 export interface FormulaProps {
   tex: string;
   isDisplay: boolean;
@@ -55,7 +58,9 @@ export function Formula({
   };
   // A view inside a Text stands on the baseline, so the formula is lowered by its depth.
   const baselineStyle = !isBlock && {
-    transform: [{ translateY: formula.depthEm * emSize }],
+    transform: [
+      { translateY: Math.min(formula.depthEm, MAX_INLINE_DEPTH_EM) * emSize },
+    ],
   };
   const drawing = (
     <View accessible role="img" aria-label={tex} style={[size, baselineStyle]}>

@@ -133,6 +133,7 @@ const useStyles = createThemedStyles(({ accents }) => ({
   code: {
     fontFamily: FONTS.mono,
     fontSize: 14,
+    fontVariant: ['no-contextual'],
     backgroundColor: accents.neutral.tint,
   },
 }));

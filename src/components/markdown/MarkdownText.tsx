@@ -14,7 +14,7 @@ import { MarkdownBlock } from './MarkdownBlock';
 
 interface MarkdownTextProps {
   text: string;
-  /** Hides the markers of a span or block that is not finished yet. */
+  /** Hides the markers of an unfinished span or block. Keep it true for a reply that was cut off. */
   isStreaming?: boolean;
   /** Smaller and paler, for reasoning. */
   isMuted?: boolean;

@@ -3,12 +3,13 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
-import { TwoPane } from '../../components/layout/TwoPane';
+
 import { TaskFrame } from '../../components/models/TaskFrame';
 import { NoticePanel } from '../../components/shared/NoticePanel';
 import { useAppContext, useAppStore } from '../../hooks/useAppContext';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useLoadedModel } from '../../hooks/useLoadedModel';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useBreakpoint } from '../../theme/useBreakpoint';
 import { PromptEditor } from './PromptEditor';
 import { RunControls } from './RunControls';
@@ -18,6 +19,7 @@ import { useResultScroll } from './useResultScroll';
 
 export function PromptLabScreen(): ReactElement {
   const { t } = useTranslation('promptLab');
+  const styles = useStyles();
   const { isWide } = useBreakpoint();
   const { promptLab } = useAppContext().stores;
   const model = useLoadedModel('promptLab');
@@ -44,6 +46,12 @@ export function PromptLabScreen(): ReactElement {
     setIsHistoryOpen(true);
   };
 
+  const results = (
+    <View onLayout={onResultLayout}>
+      <RunResults onOpenHistory={openHistory} />
+    </View>
+  );
+
   return (
     <>
       <TaskFrame
@@ -65,21 +73,24 @@ export function PromptLabScreen(): ReactElement {
         }
         isContentAlwaysVisible={hasShownRun}
       >
-        <TwoPane
-          sideWidth="46%"
-          side={
-            <ScreenScroll>
-              <PromptEditor />
-            </ScreenScroll>
-          }
-        >
-          <ScreenScroll {...scrollProps} keyboardDismissMode="on-drag">
-            {!isWide && <PromptEditor />}
-            <View onLayout={onResultLayout}>
-              <RunResults onOpenHistory={openHistory} />
-            </View>
+        <View style={styles.panes}>
+          <ScreenScroll
+            {...(!isWide && scrollProps)}
+            keyboardDismissMode="on-drag"
+            style={styles.pane}
+          >
+            <PromptEditor />
+            {!isWide && results}
           </ScreenScroll>
-        </TwoPane>
+          {isWide && (
+            <ScreenScroll
+              {...scrollProps}
+              style={[styles.pane, styles.resultPane]}
+            >
+              {results}
+            </ScreenScroll>
+          )}
+        </View>
       </TaskFrame>
       <RunHistorySheet
         isOpen={isHistoryOpen}
@@ -90,3 +101,9 @@ export function PromptLabScreen(): ReactElement {
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  resultPane: { flex: 1.2, borderLeftWidth: 1, borderLeftColor: colors.border },
+}));

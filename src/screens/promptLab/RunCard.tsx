@@ -31,7 +31,12 @@ function RunOutput({ run }: { run: PromptRun }): ReactElement {
       <AppText tone="muted">{t(isStreaming ? 'reading' : 'noOutput')}</AppText>
     );
   }
-  return <MarkdownText text={output} isStreaming={isStreaming} />;
+  return (
+    <MarkdownText
+      text={output}
+      isStreaming={run.status !== 'done' || run.isTruncated}
+    />
+  );
 }
 
 function RunFooter({ run }: { run: PromptRun }): ReactElement {

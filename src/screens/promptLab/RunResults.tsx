@@ -1,4 +1,7 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Code from 'lucide-react-native/icons/code';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import List from 'lucide-react-native/icons/list';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,11 +11,18 @@ import { ExampleList } from '../../components/shared/ExampleList';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { useAppStore } from '../../hooks/useAppContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { PROMPT_TEMPLATES } from '../../types/promptRun';
 import { RunCard } from './RunCard';
 import { RunComparison } from './RunComparison';
 import { RunListItem } from './RunListItem';
 
 const RECENT_RUN_COUNT = 3;
+const EXAMPLE_ICONS = {
+  rewrite: PencilLine,
+  summarize: List,
+  code: Code,
+  freeForm: Lightbulb,
+};
 
 interface RunResultsProps {
   /** With ids, the history opens to choose a comparison, with those runs selected. */
@@ -46,23 +56,29 @@ function ResultSection({
 
 function FirstRunHint(): ReactElement {
   const { t } = useTranslation('promptLab');
-  const template = useAppStore('promptLab', state => state.draft.template);
+
   const hasInput = useAppStore(
     'promptLab',
     state => state.draft.input.trim() !== '',
   );
   const updateDraft = useAppStore('promptLab', state => state.updateDraft);
   // The example would replace what the user typed.
-  const examples = hasInput
-    ? []
-    : [{ text: t(`templates.${template}.example`), icon: FlaskConical }];
+  const examples = (hasInput ? [] : PROMPT_TEMPLATES).map(template => ({
+    template,
+    text: t(`templates.${template}.exampleTitle`),
+    icon: EXAMPLE_ICONS[template],
+  }));
+  const applyExample = (text: string): void => {
+    const { template } = examples.find(example => example.text === text)!;
+    updateDraft({ template, input: t(`templates.${template}.example`) });
+  };
   return (
     <ResultSection title={t(hasInput ? 'output' : 'start.title')}>
       <AppText tone="muted">{t('start.message')}</AppText>
       <ExampleList
         accent="promptLab"
         examples={examples}
-        onSelect={input => updateDraft({ input })}
+        onSelect={applyExample}
       />
     </ResultSection>
   );

@@ -14,7 +14,7 @@ test('prompt lab editor', async ({ page }) => {
   await getButton(page, 'Saved runs').click();
   await captureState(page, 'prompt-lab-history-empty');
   await getButton(page, 'Close').click();
-  await getButton(page, 'The report is late').click();
+  await getButton(page, 'Soften a blunt message').click();
   await getButton(page, 'Tone: Friendly').click();
   await captureState(page, 'prompt-lab-options');
   await page.getByRole('radio', { name: 'Formal' }).click();
@@ -28,7 +28,7 @@ test('prompt lab editor', async ({ page }) => {
 test('prompt lab run', async ({ page }) => {
   await launchApp(page, ['library']);
   await openTask(page, 'Prompt Lab');
-  await getButton(page, 'The report is late').click();
+  await getButton(page, 'Soften a blunt message').click();
   await page.evaluate(
     () =>
       void window.standIns.engine
@@ -40,10 +40,19 @@ test('prompt lab run', async ({ page }) => {
   await getButton(page, 'Stop').click();
   await captureState(page, 'prompt-lab-stopped');
   await getButton(page, 'Run').click();
-  await getButton(page, 'More actions').click();
-  await captureState(page, 'prompt-lab-menu');
-  await getButton(page, 'Close').click();
   await captureState(page, 'prompt-lab-done');
+  // The menu closes when its pane moves, so it is opened again after a resize.
+  await captureState(page, 'prompt-lab-menu', async () => {
+    if (await page.getByRole('dialog').isHidden()) {
+      await getButton(page, 'More actions').click();
+      await getButton(page, 'Delete run').click({ trial: true });
+    }
+  });
+});
+
+test('prompt lab refusal', async ({ page }) => {
+  await launchApp(page, ['library']);
+  await openTask(page, 'Prompt Lab');
   await page
     .getByRole('textbox', { name: 'Your text' })
     .fill('word '.repeat(5000));
