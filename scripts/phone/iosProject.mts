@@ -85,6 +85,11 @@ function checkPropertyLists(): void {
     4,
   );
 
+  assert.ok(
+    info.UIApplicationSceneManifest,
+    'Info.plist has no UIApplicationSceneManifest, which the iOS 27 SDK requires',
+  );
+
   const entitlements = readPlist('Cloche.entitlements');
   assertEmpty(
     ENTITLEMENTS.filter(key => entitlements[key] !== true),
@@ -107,6 +112,17 @@ function checkXcodeProject(): void {
       name => !resources.includes(`${name} in Resources`),
     ),
     'Resources that the target does not bundle',
+  );
+
+  const sources = project
+    .pbxSourcesBuildPhaseObj(targetId)
+    .files.map(({ comment }: { comment: string }) => comment);
+  assertEmpty(
+    readdirSync(TARGET_DIRECTORY).filter(
+      name =>
+        name.endsWith('.swift') && !sources.includes(`${name} in Sources`),
+    ),
+    'Sources that the target does not compile',
   );
 
   const expectedSettings = {

@@ -3,7 +3,7 @@ import type { AppLifecycle } from '../../types/platform';
 
 export function createAppLifecycle(): AppLifecycle {
   const listeners = new Set<(isForeground: boolean) => void>();
-  // iOS can launch the app in the background for a finished transfer; Android launches it only with its activity.
+  // iOS can connect the scene in the background; Android launches it only with its activity.
   let isForeground =
     Platform.OS === 'android' || AppState.currentState !== 'background';
 
