@@ -45,6 +45,9 @@ export function AssistantMessage({
   );
   const { text, reasoning, reasoningMs } = liveOutput ?? message;
   const isStreaming = message.status === 'streaming';
+  // Text that was cut off may end inside a Markdown construct, just like text that streams.
+  const isIncomplete =
+    message.status !== 'done' || message.isTruncated === true;
   const outcome = isTurnEnd ? getReplyOutcome(message) : null;
 
   return (
@@ -70,7 +73,7 @@ export function AssistantMessage({
       {(text !== '' || outcome !== null) && (
         <Panel style={styles.reply}>
           {text !== '' && (
-            <MarkdownText text={text} isStreaming={isStreaming} />
+            <MarkdownText text={text} isStreaming={isIncomplete} />
           )}
           {outcome !== null && <OutcomeNote outcome={outcome} />}
           {!isStreaming && isTurnEnd && (

@@ -14,7 +14,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useConversation } from '../../hooks/useConversation';
 import { useLoadedModel } from '../../hooks/useLoadedModel';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -128,7 +128,9 @@ export function MessageList({
         onStartReached={loadOlderMessages}
         ListHeaderComponent={hasOlderMessages ? null : header}
         ListHeaderComponentStyle={header && styles.header}
-        keyboardDismissMode="on-drag"
+        keyboardDismissMode={
+          Platform.OS === 'android' ? 'on-drag' : 'interactive'
+        }
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingHorizontal: pageMargin,

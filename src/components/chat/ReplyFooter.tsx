@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
 import { SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import type { Message } from '../../types/conversation';
 import { formatSeconds, formatTokenRate } from '../../utils/format';
 import { AppText } from '../shared/AppText';
@@ -25,6 +26,7 @@ export function ReplyFooter({
   onRegenerate,
 }: ReplyFooterProps): ReactElement {
   const { t } = useTranslation('chat');
+  const { isNarrow } = useBreakpoint();
   const { sharing } = useServices();
   const showError = useAppStore('notices', state => state.showError);
   const { text, tokensPerSec, ttftMs } = message;
@@ -37,11 +39,15 @@ export function ReplyFooter({
     toolCallCount === 0 &&
       ttftMs !== undefined &&
       t('reply.timeToStart', { duration: formatSeconds(ttftMs) }),
-  ];
+  ].filter(statistic => statistic !== false);
   return (
     <View style={styles.footer}>
-      <AppText variant="mono" tone="muted" style={styles.statistics}>
-        {statistics.filter(Boolean).join(' · ')}
+      <AppText
+        variant="mono"
+        tone="muted"
+        style={[styles.statistics, isNarrow && styles.ownLine]}
+      >
+        {statistics.map(preventLineBreaks).join(' · ')}
       </AppText>
       <View style={styles.actions}>
         {text !== '' && <CopyButton text={text} label={t('reply.copy')} />}
@@ -66,6 +72,10 @@ export function ReplyFooter({
   );
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
@@ -77,5 +87,6 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.xs,
   },
   statistics: { flexGrow: 1, flexBasis: 120 },
+  ownLine: { flexBasis: '100%', paddingTop: SPACING.xs },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
 });

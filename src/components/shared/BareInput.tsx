@@ -1,6 +1,7 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import {
   useContext,
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -45,6 +46,7 @@ function SheetInput({
   sheet,
   ref,
   value,
+  autoFocus,
   onChangeText,
   onFocus,
   onBlur,
@@ -53,6 +55,13 @@ function SheetInput({
   const { animatedKeyboardState } = useBottomSheetInternal();
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => inputRef.current!);
+
+  // A keyboard that rises with the sheet would fight its opening animation.
+  useEffect(() => {
+    if (autoFocus && sheet.hasOpened) {
+      inputRef.current?.focus();
+    }
+  }, [autoFocus, sheet.hasOpened]);
 
   // The sheet's portal delivers `value` one commit late. Without a local copy,
   // each keystroke would be reverted and reapplied, which moves the cursor.

@@ -23,7 +23,7 @@ const TOAST_CONFIG: ToastConfig = {
   notice: params => <NoticeToast {...params} />,
 };
 
-/** Shows the notices store as toasts. Render it after BottomSheetModalProvider, so that it lies above sheets. */
+/** Shows the notices store as toasts. Render it after SheetProvider, so that it lies above sheets. */
 export function NoticeHost(): ReactElement {
   const notice = useAppStore('notices', state => state.notice);
   const getErrorText = useErrorText();

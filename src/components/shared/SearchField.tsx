@@ -49,7 +49,7 @@ export function SearchField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, accents }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   field: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,7 +58,7 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
     borderRadius: RADII.panel,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: accents.neutral.surface,
+    backgroundColor: colors.raised,
   },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE },
 }));

@@ -37,6 +37,7 @@ export interface SheetBodyProps extends SheetHeaderProps {
 }
 
 interface MeasuredSheetBodyProps extends SheetBodyProps {
+  hasOpened: boolean;
   /** Receives the height at which nothing would scroll. */
   onMeasure: (height: number) => void;
 }
@@ -45,6 +46,7 @@ export function SheetBody({
   variant = 'content',
   footer,
   children,
+  hasOpened,
   onMeasure,
   ...headerProps
 }: MeasuredSheetBodyProps): ReactElement {
@@ -54,11 +56,12 @@ export function SheetBody({
   const focusedInputRef = useRef<TextInput | null>(null);
   const context = useMemo<SheetContextValue>(
     () => ({
+      hasOpened,
       setFocusedInput(input) {
         focusedInputRef.current = input;
       },
     }),
-    [],
+    [hasOpened],
   );
 
   const [heights, setHeights] = useState({ header: 0, content: 0, footer: 0 });

@@ -7,6 +7,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { AccentName } from '../../theme/themes';
 import { RADII, SPACING } from '../../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import { IconCircle } from '../visual/IconCircle';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -30,16 +31,17 @@ export function SheetHeader({
 }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useBreakpoint();
   return (
     <>
       <View style={styles.handle} />
       <View style={styles.header}>
-        {icon && <IconCircle icon={icon} accent={accent} />}
+        {icon && !isNarrow && <IconCircle icon={icon} accent={accent} />}
         <View style={styles.text}>
           <AppText
             variant="headline"
             role="heading"
-            numberOfLines={2}
+            numberOfLines={3}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}

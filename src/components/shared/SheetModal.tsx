@@ -39,16 +39,17 @@ export function SheetModal({
   ...bodyProps
 }: SheetProps): ReactElement {
   const { variant } = bodyProps;
-  const lifecycleProps = useSheetLifecycle({
+  const { hasOpened, ...lifecycleProps } = useSheetLifecycle({
     isOpen,
     onClose: bodyProps.onClose,
     onAfterClose,
   });
 
   const windowSize = useWindowDimensions();
-  const topInset = useSafeAreaInsets().top + SPACING.xl;
+  const topInset = useSafeAreaInsets().top;
   const [bodyHeight, setBodyHeight] = useState(0);
-  const maxHeight = windowSize.height - topInset;
+  // The gap also matters after a rotation, when the library ignores a position of 0.
+  const maxHeight = windowSize.height - topInset - SPACING.xl;
   const height =
     variant === 'list'
       ? maxHeight
@@ -79,7 +80,11 @@ export function SheetModal({
         marginHorizontal: Math.max(0, (windowSize.width - MAX_WIDTH) / 2),
       }}
     >
-      <SheetBody {...bodyProps} onMeasure={setBodyHeight} />
+      <SheetBody
+        {...bodyProps}
+        hasOpened={hasOpened}
+        onMeasure={setBodyHeight}
+      />
     </BottomSheetModal>
   );
 }

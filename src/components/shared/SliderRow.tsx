@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -63,6 +63,16 @@ export function SliderRow({
     }
   };
 
+  // A drag is applied at its end. A screen reader changes the value without a drag.
+  const isDraggingRef = useRef(false);
+  const handleSliderChange = (position: number): void => {
+    const sliderValue = clampToRange(position, range);
+    setPendingText(isDraggingRef.current ? String(sliderValue) : null);
+    if (!isDraggingRef.current && sliderValue !== value) {
+      onChange(sliderValue);
+    }
+  };
+
   return (
     <View>
       <View style={styles.header}>
@@ -83,7 +93,7 @@ export function SliderRow({
         />
       </View>
       <Slider
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         minimumValue={min}
         maximumValue={max}
@@ -92,12 +102,13 @@ export function SliderRow({
         minimumTrackTintColor={accents[accent].fill}
         maximumTrackTintColor={colors.track}
         thumbTintColor={accents[accent].fill}
-        onValueChange={position =>
-          setPendingText(String(clampToRange(position, range)))
-        }
+        onSlidingStart={() => {
+          isDraggingRef.current = true;
+        }}
+        onValueChange={handleSliderChange}
         onSlidingComplete={position => {
-          setPendingText(null);
-          onChange(clampToRange(position, range));
+          isDraggingRef.current = false;
+          handleSliderChange(position);
         }}
         style={styles.slider}
       />
@@ -106,8 +117,14 @@ export function SliderRow({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1, gap: 2 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 2 },
   input: {
     minHeight: MIN_TOUCH_SIZE,
     fontFamily: FONTS.monoSemiBold,

@@ -1,6 +1,7 @@
 import type { BottomSheetModal } from '@gorhom/bottom-sheet';
 import {
   useCallback,
+  useContext,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -10,6 +11,7 @@ import {
 import { BackHandler, Keyboard, Platform } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { MOTION } from '../../theme/tokens';
+import { SheetRegistryContext } from './sheetContext';
 
 const CLOSE_ANIMATION = {
   duration: MOTION.sheetCloseMs,
@@ -22,16 +24,17 @@ interface SheetLifecycleOptions {
   onAfterClose?: () => void;
 }
 
-interface SheetLifecycleProps {
+interface SheetLifecycle {
+  hasOpened: boolean;
   ref: RefObject<BottomSheetModal | null>;
   onChange(index: number): void;
   onDismiss(): void;
 }
 
-/** Drives the imperative BottomSheetModal from `isOpen`. Spread the result into the modal. */
+/** Drives the imperative BottomSheetModal from `isOpen`. */
 export function useSheetLifecycle(
   options: SheetLifecycleOptions,
-): SheetLifecycleProps {
+): SheetLifecycle {
   const { isOpen } = options;
   const modalRef = useRef<BottomSheetModal>(null);
   const [phase, setPhase] = useState<'opening' | 'open' | 'dismissed'>(
@@ -62,6 +65,12 @@ export function useSheetLifecycle(
     }
   }, [isOpen, phase]);
 
+  const registerOpenSheet = useContext(SheetRegistryContext);
+  useEffect(
+    () => (isOpen ? registerOpenSheet?.() : undefined),
+    [isOpen, registerOpenSheet],
+  );
+
   // Subscribing once keeps the topmost sheet first among the listeners.
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') {
@@ -91,5 +100,10 @@ export function useSheetLifecycle(
     optionsRef.current?.onAfterClose?.();
   }, []);
 
-  return { ref: modalRef, onChange: handleChange, onDismiss: handleDismiss };
+  return {
+    hasOpened: phase !== 'opening',
+    ref: modalRef,
+    onChange: handleChange,
+    onDismiss: handleDismiss,
+  };
 }

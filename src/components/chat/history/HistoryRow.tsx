@@ -11,6 +11,9 @@ import { AppText } from '../../shared/AppText';
 import { IconButton } from '../../shared/IconButton';
 import { ScalePressable } from '../../shared/ScalePressable';
 
+/** Bold, code and heading markers, which are noise in a plain-text excerpt. */
+const MARKDOWN_MARKERS = /\*\*|`+|#{2,} /g;
+
 interface HistoryRowProps {
   conversation: Conversation;
   timeText: string;
@@ -34,7 +37,8 @@ export function HistoryRow({
   const { fileSystem } = useServices();
   const { title, task, modelName, imageUri } = conversation;
   const { surface, border } = useTheme().accents[task];
-  const details = excerpt ?? `${timeText} · ${modelName}`;
+  const details =
+    excerpt?.replace(MARKDOWN_MARKERS, '') ?? `${timeText} · ${modelName}`;
   return (
     <View
       style={[
