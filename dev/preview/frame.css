@@ -51,6 +51,8 @@ label {
   align-items: center;
 }
 select {
+  border: 1px solid #3a3a3a;
+  background: #2d2d2d;
   padding: 6px;
   border-radius: 8px;
   font: inherit;

@@ -21,6 +21,8 @@ import { TranscriptPane } from './TranscriptPane';
 import { useScribeActions } from './useScribeActions';
 import { useScribeScreenEffects } from './useScribeScreenEffects';
 
+const RECORDER_PANE_WIDTH = 380;
+
 export function AudioScribeScreen(): ReactElement {
   const { t } = useTranslation(['audio', 'common']);
   const { isWide } = useBreakpoint();
@@ -73,6 +75,7 @@ export function AudioScribeScreen(): ReactElement {
   );
   const idleBar = isRecorderCovered && (
     <Button
+      variant="outlined"
       accent="audio"
       icon={Mic}
       label={t('transcript.new')}
@@ -102,7 +105,7 @@ export function AudioScribeScreen(): ReactElement {
       >
         <TwoPane
           side={(hasModel || isRecording) && recorderPane}
-          sideWidth={390}
+          sideWidth={RECORDER_PANE_WIDTH}
         >
           {isWide || isRecorderCovered ? transcriptPane : recorderPane}
         </TwoPane>

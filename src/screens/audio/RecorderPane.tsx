@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import FileHeadphone from 'lucide-react-native/icons/file-headphone';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,11 +6,13 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { AppText } from '../../components/shared/AppText';
 import { Button } from '../../components/shared/Button';
+import { EmptyState } from '../../components/shared/EmptyState';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { useAppStore } from '../../hooks/useAppContext';
 import { MAX_FILE_MINUTES } from '../../services/audio/decodeAudioFile';
 import { isScribeBusy } from '../../store/transcript/transcriptState';
 import { SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import { CaptureNotice } from './CaptureNotice';
 import { ModeSelector } from './ModeSelector';
 import { RecorderPanel } from './RecorderPanel';
@@ -36,6 +39,7 @@ export function RecorderPane({
     'transcripts',
     ({ capture }) => capture.status,
   );
+  const { isWide } = useBreakpoint();
   const scrollRef = useRef<ScrollView>(null);
 
   // One more than is shown tells whether "See all" leads to anything.
@@ -68,6 +72,15 @@ export function RecorderPane({
             {t('recorder.formats', { minutes: MAX_FILE_MINUTES })}
           </AppText>
         </View>
+      )}
+      {transcripts.length === 0 && !isWide && (
+        <EmptyState
+          variant="inline"
+          icon={AudioLines}
+          accent="audio"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+        />
       )}
       {transcripts.length > 0 && (
         <SectionHeading

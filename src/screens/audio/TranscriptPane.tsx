@@ -1,13 +1,9 @@
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  StyleSheet,
-  View,
-  type NativeScrollEvent,
-  type ScrollView,
-} from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useFollowEnd } from '../../components/chat/useFollowEnd';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { AppText } from '../../components/shared/AppText';
 import { CopyButton } from '../../components/shared/CopyButton';
@@ -22,9 +18,6 @@ import type { Transcript } from '../../types/transcript';
 import { ChunkText } from './ChunkText';
 import { PlayerPanel } from './PlayerPanel';
 import { ResumeNotice } from './ResumeNotice';
-
-/** The pane follows streaming text while its end is at most this far below the window. */
-const FOLLOW_DISTANCE = 80;
 
 interface TranscriptPaneProps {
   transcript: Transcript;
@@ -52,32 +45,26 @@ export function TranscriptPane({
   );
   const isComplete = getTranscriptStatus(transcript) === 'complete';
   const scrollRef = useRef<ScrollView>(null);
-  const isFollowingRef = useRef(true);
+  const followStream = useCallback(() => {
+    if (isRunning) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [isRunning]);
+  const { listProps } = useFollowEnd(followStream);
 
-  const trackScroll = ({
-    contentOffset,
-    contentSize,
-    layoutMeasurement,
-  }: NativeScrollEvent): void => {
-    isFollowingRef.current =
-      contentSize.height - contentOffset.y - layoutMeasurement.height <=
-      FOLLOW_DISTANCE;
-  };
+  // The notice stands above the text, which a long transcript has scrolled out of view.
+  const isResumable = !isComplete && !isRunning;
+  useEffect(() => {
+    if (isResumable) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [isResumable]);
 
   return (
-    <ScreenScroll
-      ref={scrollRef}
-      scrollEventThrottle={100}
-      onScroll={event => trackScroll(event.nativeEvent)}
-      onContentSizeChange={() =>
-        isRunning &&
-        isFollowingRef.current &&
-        scrollRef.current?.scrollToEnd({ animated: false })
-      }
-    >
+    <ScreenScroll ref={scrollRef} scrollEventThrottle={16} {...listProps}>
       <PlayerPanel transcript={transcript} />
       {wasInterrupted && <NoticePanel message={t('transcript.interrupted')} />}
-      {!isComplete && !isRunning && <ResumeNotice transcript={transcript} />}
+      {isResumable && <ResumeNotice transcript={transcript} />}
       <Panel style={styles.textPanel}>
         <View style={styles.header}>
           <AppText variant="overline" role="heading" style={styles.title}>

@@ -71,6 +71,8 @@ export function createCaptureActions(
       return null;
     }
     haptics.trigger('light');
+    // The projector loads while the user speaks.
+    void context.inference.preloadProjector(signal);
     setCapture({ status: 'recording', durationSec: 0, waveform: [] }, signal);
     const recording = await recordAudio(services, endSignal, progress =>
       setCapture({ status: 'recording', ...progress }, signal),

@@ -39,6 +39,8 @@ export async function captureState(
   name: string,
   prepare?: () => Promise<unknown>,
 ) {
+  // A sheet must finish opening before the first resize.
+  await page.waitForTimeout(SETTLE_MS);
   for (const size of SIZES) {
     await applySize(page, size);
     await prepare?.();

@@ -150,3 +150,11 @@ test('keeps the screen on only until the work has ended', async () => {
 
   expect(services.display.isKeptAwake).toBe(false);
 });
+
+test('loads the projector while the user is still speaking', async () => {
+  const { engine, recordSpeech } = await startScribe();
+
+  await recordSpeech(1);
+
+  expect(engine.calls).toEqual(['load', 'loadProjector']);
+});
