@@ -1,11 +1,14 @@
 import Puzzle from 'lucide-react-native/icons/puzzle';
+import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/shared/Button';
 import { Chip } from '../../components/shared/Chip';
+import { IconButton } from '../../components/shared/IconButton';
 import { Sheet } from '../../components/shared/Sheet';
 import { SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import { SkillSwitch } from './SkillSwitch';
 import { useSkills } from './useSkills';
 
@@ -16,6 +19,7 @@ export function SkillOptions({
   onManage: () => void;
 }): ReactElement {
   const { t } = useTranslation('skills');
+  const { isNarrow } = useBreakpoint();
   const skills = useSkills();
   const [isOpen, setIsOpen] = useState(false);
   const enabledCount = skills.filter(skill => skill.enabled).length;
@@ -28,12 +32,21 @@ export function SkillOptions({
         label={t('chat.enabledCount', { count: enabledCount })}
         onPress={() => setIsOpen(true)}
       />
-      <Button
-        variant="text"
-        accent="skills"
-        label={t('chat.manage')}
-        onPress={onManage}
-      />
+      {isNarrow ? (
+        <IconButton
+          icon={Settings2}
+          accent="skills"
+          label={t('chat.manage')}
+          onPress={onManage}
+        />
+      ) : (
+        <Button
+          variant="text"
+          accent="skills"
+          label={t('chat.manage')}
+          onPress={onManage}
+        />
+      )}
       <Sheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

@@ -15,17 +15,29 @@ export function getThumbnailPath(messageId: string): string {
   return `${DIRECTORIES.thumbnails}/${messageId}`;
 }
 
-/** The file appears only when it is complete. */
+/** The file is empty until the picture is complete, and absent after a failure. */
 export async function downloadThumbnail(
   url: string,
-  { services, networkClient, createTemporaryPath }: ThumbnailEnvironment,
+  {
+    services: { fileSystem },
+    networkClient,
+    createTemporaryPath,
+  }: ThumbnailEnvironment,
   { messageId, signal }: ToolCallContext,
 ): Promise<void> {
+  const path = getThumbnailPath(messageId);
   const temporaryPath = createTemporaryPath();
+  // Deleting the message removes the empty file, which shows that the picture is no longer needed.
+  await fileSystem.writeBytes(path, new Uint8Array());
   try {
     await fetchThumbnail(networkClient, url, temporaryPath, signal);
-    await services.fileSystem.move(temporaryPath, getThumbnailPath(messageId));
+    if ((await fileSystem.getSize(path)) !== null) {
+      await fileSystem.move(temporaryPath, path);
+    }
+  } catch (error) {
+    await fileSystem.remove(path);
+    throw error;
   } finally {
-    await services.fileSystem.remove(temporaryPath);
+    await fileSystem.remove(temporaryPath);
   }
 }

@@ -130,6 +130,23 @@ describe('thumbnail', () => {
     expect(await services.fileSystem.listFiles('thumbnails')).toEqual([]);
   });
 
+  test('is not stored when its conversation is deleted during the download', async () => {
+    jest.useFakeTimers();
+    const { services, getConversation } = await lookUp(
+      'eiffel',
+      ({ transport }) => (transport.bytesPerSec = 100_000),
+    );
+    await jest.advanceTimersByTimeAsync(100);
+    expect(listRequestedHosts(services)).toContain('upload.wikimedia.org');
+
+    await getConversation().deleteConversation(
+      getConversation().conversation.id,
+    );
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(await services.fileSystem.listFiles('thumbnails')).toEqual([]);
+  });
+
   test('does not delay the answer', async () => {
     jest.useFakeTimers();
 

@@ -22,6 +22,10 @@ async function openSkillList(page: Page, scenario?: 'history') {
   await getButton(page, 'Manage skills').click();
 }
 
+function scrollToButton(page: Page, name: string) {
+  return getButton(page, name).evaluate(element => element.scrollIntoView());
+}
+
 async function captureWhenVisible(page: Page, text: string, name: string) {
   await expect(page.getByText(text).last()).toBeVisible();
   await captureState(page, name);
@@ -40,7 +44,10 @@ test('skills: article, map and step details', async ({ page }) => {
     page,
     'Who designed the Eiffel Tower? Show me where it is.',
   );
-  await captureWhenVisible(page, 'Two engineers', 'skills-cards');
+  await expect(page.getByText('Two engineers')).toBeVisible();
+  await captureState(page, 'skills-cards', () =>
+    scrollToButton(page, 'Wikipedia'),
+  );
   await getButton(page, 'Wikipedia').click();
   await captureState(page, 'skills-step-details');
 });
@@ -48,7 +55,10 @@ test('skills: article, map and step details', async ({ page }) => {
 test('skills: summary cards', async ({ page }) => {
   await openAgentSkills(page, 'history');
   await askWithSkills(page, 'Make a summary card about the Moon');
-  await captureWhenVisible(page, 'at a glance', 'skills-summary');
+  await expect(page.getByText('at a glance')).toBeVisible();
+  await captureState(page, 'skills-summary', () =>
+    scrollToButton(page, 'Summary card'),
+  );
   await askWithSkills(page, 'A recipe for pancakes');
   await captureWhenVisible(page, 'Enjoy!', 'skills-recipe');
 });

@@ -58,6 +58,24 @@ describe('Load from URL', () => {
     ).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Call run_intent.', /mention run_intent/],
+    ['Be brief. '.repeat(500), /instructions are long/],
+  ])(
+    'warns about instructions that may not work (%#)',
+    async (instructions, expected) => {
+      const { user, services } = await renderSkillList();
+      serveUrl(services, WEATHER_URL, {
+        status: 200,
+        body: JSON.stringify({ ...weather, instructions }),
+      });
+
+      await previewSkillLink(user, WEATHER_URL);
+
+      expect(screen.getByText(expected)).toBeOnTheScreen();
+    },
+  );
+
   test('follows a redirect to another site when asked to', async () => {
     const { user } = await renderSkillList();
     await previewSkillLink(user, 'https://short.example/weather');

@@ -9,8 +9,9 @@ import { useBreakpoint } from '../../../theme/useBreakpoint';
 import type { Summary } from '../../../types/toolPayload';
 import { SummaryBanner } from './SummaryBanner';
 
-/** A longer value would wrap in the large type. */
+/** A longer value, or any value in a smaller window, would wrap in the large type. */
 const MAX_METRIC_LENGTH = 10;
+const MIN_METRIC_WINDOW_WIDTH = 390;
 
 interface SummaryPosterProps {
   summary: Summary;
@@ -24,12 +25,12 @@ export function SummaryPoster({
 }: SummaryPosterProps): ReactElement {
   const { t } = useTranslation('skills');
   const styles = useStyles();
-  const { isNarrow } = useBreakpoint();
-  const figureVariant = figures.every(
-    ({ value }) => value.length <= MAX_METRIC_LENGTH,
-  )
-    ? 'metric'
-    : 'title';
+  const { isNarrow, width } = useBreakpoint();
+  const figureVariant =
+    width >= MIN_METRIC_WINDOW_WIDTH &&
+    figures.every(({ value }) => value.length <= MAX_METRIC_LENGTH)
+      ? 'metric'
+      : 'title';
   return (
     // Android captures only a view that has a native counterpart.
     <View ref={ref} collapsable={false} style={styles.poster}>

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/shared/AppText';
-import { NoticePanel } from '../../../components/shared/NoticePanel';
 import { SectionHeading } from '../../../components/shared/SectionHeading';
-import { findForeignToolName } from '../../../services/skills/skillScripts';
 import type { Skill } from '../../../types/skill';
 import { SkillDomainList } from './SkillDomainList';
 import { SkillInstructions } from './SkillInstructions';
 import { SkillToolList } from './SkillToolList';
+import { SkillWarnings } from './SkillWarnings';
 
 interface SkillDetailsProps {
   skill: Skill;
@@ -22,16 +21,10 @@ export function SkillDetails({
 }: SkillDetailsProps): ReactElement {
   const { t } = useTranslation('skills');
   const { tools, instructions } = skill.manifest;
-  const foreignToolName = findForeignToolName(skill.manifest);
   return (
     <>
       <AppText>{skill.description}</AppText>
-      {foreignToolName && (
-        <NoticePanel
-          kind="warning"
-          message={t('details.foreignTool', { name: foreignToolName })}
-        />
-      )}
+      <SkillWarnings skill={skill} />
       <SkillDomainList skill={skill} onRevoke={onRevoke} />
       {tools.length > 0 && <SkillToolList tools={tools} />}
       {instructions !== undefined && (
