@@ -29,10 +29,13 @@ function StorageLine(): ReactElement {
         </AppText>
         {capacity && (
           <AppText variant="mono" tone="muted" style={styles.shrinking}>
-            {t('banner.storageSummary', {
-              free: formatBytes(capacity.freeBytes),
-              models: formatBytes(modelBytes),
-            })}
+            {t(
+              modelBytes > 0 ? 'banner.storageSummary' : 'banner.freeStorage',
+              {
+                free: formatBytes(capacity.freeBytes),
+                models: formatBytes(modelBytes),
+              },
+            )}
           </AppText>
         )}
       </View>

@@ -47,7 +47,9 @@ export function StorageMeter(): ReactElement {
         )}
       </View>
       <AppText variant="caption" tone="muted">
-        {t('storage.used', { size: formatBytes(modelBytes) })}
+        {t(modelBytes > 0 ? 'storage.used' : 'storage.unused', {
+          size: formatBytes(modelBytes),
+        })}
       </AppText>
     </Panel>
   );
