@@ -1,50 +1,14 @@
-import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { createI18n } from '../src/i18n/createI18n';
-import { getErrorText } from '../src/i18n/getErrorText';
-import { createBuiltInSkills } from '../src/services/skills/builtInSkills';
-import { parseSkillFile } from '../src/services/skills/parseSkillFile';
-import { assertUniqueNames } from '../src/services/skills/skillPreview';
-import { assertNoScripts } from '../src/services/skills/skillScripts';
-import { MAX_SKILL_BYTES, type SkillManifest } from '../src/types/skill';
-import { AppError, toAppError } from '../src/utils/appError';
-import { decodeUtf8 } from '../src/utils/text';
-
-const translator = createI18n();
-
-async function validateSkillFile(filePath: string): Promise<SkillManifest> {
-  if (statSync(filePath).size > MAX_SKILL_BYTES) {
-    throw new AppError(
-      'skillTooLarge',
-      `The file exceeds maxBytes=${MAX_SKILL_BYTES}`,
-    );
-  }
-  const manifest = parseSkillFile(decodeUtf8(readFileSync(filePath)));
-  assertUniqueNames(manifest, createBuiltInSkills(translator, []));
-  await assertNoScripts(manifest, async scriptPath =>
-    existsSync(path.join(path.dirname(filePath), scriptPath)),
-  );
-  return manifest;
-}
+// tsx gives an ES module its own copy of each import, so AppError is checked in a CommonJS module, like src/.
+import { reportSkillFile } from './validateSkillFile';
 
 const [fileArgument, ...extraArguments] = process.argv.slice(2);
-try {
-  if (fileArgument === undefined || extraArguments.length > 0) {
-    throw new Error(
-      'Usage: npm run validate-skill -- <manifest.json | SKILL.md>',
-    );
-  }
+if (fileArgument === undefined || extraArguments.length > 0) {
+  console.error('Usage: npm run validate-skill -- <manifest.json | SKILL.md>');
+  process.exitCode = 1;
+} else {
   // npm runs scripts in the project's root; INIT_CWD is where the command was typed.
-  const { name } = await validateSkillFile(
+  process.exitCode = await reportSkillFile(
     path.resolve(process.env.INIT_CWD ?? '.', fileArgument),
   );
-  console.log(`Valid skill: ${name}`);
-} catch (cause) {
-  const error = toAppError(cause);
-  console.error(
-    error.code === 'unexpected'
-      ? error.message
-      : getErrorText(translator, error),
-  );
-  process.exitCode = 1;
 }
