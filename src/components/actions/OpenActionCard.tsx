@@ -9,7 +9,6 @@ import { SPACING } from '../../theme/tokens';
 import type { ActionRequest, DeviceAction } from '../../types/deviceAction';
 import { CommandResultRow } from '../commands/CommandResultRow';
 import { Button } from '../shared/Button';
-import { ButtonRow } from '../shared/ButtonRow';
 import { Divider } from '../shared/Divider';
 import { IconButton } from '../shared/IconButton';
 import { NoticePanel } from '../shared/NoticePanel';
@@ -80,29 +79,28 @@ export function OpenActionCard({
           isDisabled={isRunning}
           onPress={() => setIsEditing(true)}
         />
-        <View style={styles.buttons}>
-          <ButtonRow>
-            <Button
-              variant="outlined"
-              label={t('common:cancel')}
-              isDisabled={isRunning}
-              onPress={onCancel}
-            />
-            {isActionValid(action) ? (
-              <Button
-                icon={Check}
-                label={t(`kinds.${actionKey}.confirm`)}
-                isBusy={isRunning}
-                onPress={confirmAction}
-              />
-            ) : (
-              <Button
-                label={t('card.complete')}
-                onPress={() => setIsEditing(true)}
-              />
-            )}
-          </ButtonRow>
-        </View>
+        <Button
+          variant="outlined"
+          label={t('common:cancel')}
+          isDisabled={isRunning}
+          onPress={onCancel}
+          style={styles.button}
+        />
+        {isActionValid(action) ? (
+          <Button
+            icon={Check}
+            label={t(`kinds.${actionKey}.confirm`)}
+            isBusy={isRunning}
+            onPress={confirmAction}
+            style={styles.button}
+          />
+        ) : (
+          <Button
+            label={t('card.complete')}
+            style={styles.button}
+            onPress={() => setIsEditing(true)}
+          />
+        )}
       </View>
       <Sheet
         isOpen={isEditing}
@@ -130,6 +128,6 @@ const useStyles = createThemedStyles(({ accents }) => ({
       { offsetX: 0, offsetY: 0, blurRadius: 14, color: accents.actions.tint },
     ],
   },
-  controls: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  buttons: { flex: 1 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1 },
 }));

@@ -1,8 +1,8 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../hooks/useErrorText';
 import type { CommandEntry } from '../../store/commandLog';
 import { SPACING } from '../../theme/tokens';
@@ -14,6 +14,8 @@ interface CommandTurnProps<Result> {
   entry: CommandEntry<Result>;
   task: 'actions' | 'garden';
   renderResults: (results: Result[], durationMs: number) => ReactNode;
+  /** What a screen reader announces when the results arrive. */
+  describeResults: (results: Result[]) => string;
   onRetry: (command: string) => void;
 }
 
@@ -22,6 +24,7 @@ export function CommandTurn<Result>({
   entry,
   task,
   renderResults,
+  describeResults,
   onRetry,
 }: CommandTurnProps<Result>): ReactElement {
   const { t } = useTranslation(['actions', 'garden', 'common']);
@@ -31,6 +34,32 @@ export function CommandTurn<Result>({
     { label: t('common:retry'), onPress: () => onRetry(command) },
   ];
 
+  function describeOutcome(): string {
+    switch (outcome.status) {
+      case 'working':
+        return t('command.working');
+      case 'understood':
+        return describeResults(outcome.results);
+      case 'stopped':
+        return t('command.stopped');
+      case 'failed':
+        return getErrorText(outcome.error);
+      case 'noAction':
+      case 'invalidOutput':
+        return t(`${task}:hint.title`);
+    }
+  }
+
+  const description = describeOutcome();
+  // An outcome that was there when the screen opened is not announced.
+  const announcedRef = useRef(description);
+  useEffect(() => {
+    if (announcedRef.current !== description) {
+      announcedRef.current = description;
+      AccessibilityInfo.announceForAccessibility(description);
+    }
+  }, [description]);
+
   function renderOutcome(): ReactNode {
     switch (outcome.status) {
       case 'working':
@@ -38,7 +67,7 @@ export function CommandTurn<Result>({
           <StatusPill
             isBusy
             accent={task}
-            label={t('command.working')}
+            label={description}
             style={styles.progress}
           />
         );
@@ -48,7 +77,7 @@ export function CommandTurn<Result>({
         return (
           <NoticePanel
             icon={CircleStop}
-            message={t('command.stopped')}
+            message={description}
             actions={retryActions}
           />
         );
@@ -56,7 +85,7 @@ export function CommandTurn<Result>({
         return (
           <NoticePanel
             kind="error"
-            message={getErrorText(outcome.error)}
+            message={description}
             actions={retryActions}
           />
         );
@@ -66,7 +95,7 @@ export function CommandTurn<Result>({
           <NoticePanel
             kind="warning"
             icon={Lightbulb}
-            title={t(`${task}:hint.title`)}
+            title={description}
             message={t(`${task}:hint.body`)}
           />
         );

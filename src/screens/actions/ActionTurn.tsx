@@ -39,12 +39,16 @@ interface ActionTurnProps {
 export const ActionTurn = memo(function ActionTurn({
   entry,
 }: ActionTurnProps): ReactElement {
+  const { t } = useTranslation('actions');
   const sendCommand = useAppStore('actions', state => state.sendCommand);
   return (
     <CommandTurn
       task="actions"
       entry={entry}
       onRetry={sendCommand}
+      describeResults={requestIds =>
+        t('command.awaitingConfirmation', { count: requestIds.length })
+      }
       renderResults={(requestIds, durationMs) =>
         requestIds.map(requestId => (
           <StoredRequestCard

@@ -1,5 +1,15 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import {
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  useWindowDimensions,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { SPACING } from '../../theme/tokens';
 import { useBreakpoint } from '../../theme/useBreakpoint';
@@ -18,14 +28,18 @@ const HEIGHT_STEP = 24;
 interface GardenPaneProps {
   /** Height to keep visible below the board. */
   reservedHeight: number;
+  /** When the board and `children` do not both fit: true scrolls to `children`, and false to the board. */
+  areChildrenPreferred?: boolean;
   children: ReactNode;
 }
 
 /** The score and the largest board that fits, so that the garden stays in view above the keyboard. */
 export function GardenPane({
   reservedHeight,
+  areChildrenPreferred = false,
   children,
 }: GardenPaneProps): ReactElement {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const playback = useGardenPlayback();
   const { pageMargin } = useBreakpoint();
   const windowSize = useWindowDimensions();
@@ -35,6 +49,14 @@ export function GardenPane({
   function measurePane({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setPaneWidth(layout.width);
     setPaneHeight(Math.floor(layout.height / HEIGHT_STEP) * HEIGHT_STEP);
+  }
+
+  function scrollToPreferredPart(): void {
+    if (areChildrenPreferred) {
+      scrollRef.current?.scrollToEnd();
+    } else {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
   }
 
   const freeWidth = paneWidth - 2 * pageMargin;
@@ -47,7 +69,11 @@ export function GardenPane({
   };
 
   return (
-    <ScreenScroll onLayout={measurePane}>
+    <ScreenScroll
+      ref={scrollRef}
+      onLayout={measurePane}
+      onContentSizeChange={scrollToPreferredPart}
+    >
       <ScoreHeader garden={playback.garden} />
       <GardenBoard
         playback={playback}

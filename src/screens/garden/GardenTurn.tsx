@@ -49,6 +49,11 @@ export const GardenTurn = memo(function GardenTurn({
       task="garden"
       entry={entry}
       onRetry={sendCommand}
+      describeResults={steps =>
+        steps
+          .map(step => `${getStepTitle(t, step)}. ${getStepDetail(t, step)}`)
+          .join(' ')
+      }
       renderResults={steps => (
         <Panel style={styles.steps}>{steps.map(renderStep)}</Panel>
       )}

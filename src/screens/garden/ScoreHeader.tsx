@@ -7,6 +7,7 @@ import { IconCircle } from '../../components/visual/IconCircle';
 import { isRipe } from '../../services/garden/gardenRules';
 import { SPACING } from '../../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import type { GardenState } from '../../types/garden';
 import { getPlantName } from './gardenText';
 import { MOVE_VISUALS } from './moveVisuals';
@@ -24,6 +25,7 @@ export function ScoreHeader({
   garden: { plots, harvestScore, harvestTally },
 }: ScoreHeaderProps): ReactElement {
   const { t } = useTranslation('garden');
+  const { isNarrow } = useBreakpoint();
   const ripeCount = plots.filter(isRipe).length;
   return (
     <View style={styles.header}>
@@ -38,7 +40,7 @@ export function ScoreHeader({
           </AppText>
         </SpringIn>
       </View>
-      <View style={styles.summary}>
+      <View style={[styles.summary, isNarrow && styles.fullWidth]}>
         {ripeCount > 0 && (
           <StatusPill
             accent="warning"
@@ -82,6 +84,8 @@ export function ScoreHeader({
 
 const styles = StyleSheet.create({
   header: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -89,6 +93,7 @@ const styles = StyleSheet.create({
   },
   score: { alignSelf: 'flex-start' },
   summary: { flex: 1, gap: SPACING.xs },
+  fullWidth: { flexBasis: '100%' },
   pill: { alignSelf: 'flex-end' },
   tallyScroll: { flexGrow: 0 },
   tally: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },

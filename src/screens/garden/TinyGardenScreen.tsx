@@ -10,8 +10,10 @@ import { ConfirmSheet } from '../../components/shared/ConfirmSheet';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useCommandPrefill } from '../../hooks/useCommandPrefill';
 import { suggestMoves } from '../../services/garden/suggestMoves';
+import type { CommandEntry } from '../../store/commandLog';
 import { SPACING } from '../../theme/tokens';
 import { useBreakpoint } from '../../theme/useBreakpoint';
+import type { GardenStep } from '../../types/garden';
 import { GardenHelpSheet } from './GardenHelpSheet';
 import { GardenPane } from './GardenPane';
 import { describeSuggestion } from './gardenText';
@@ -21,7 +23,14 @@ import { MOVE_VISUALS } from './moveVisuals';
 import { PlantCollection } from './PlantCollection';
 
 /** A one-line command and its result. */
-const TURN_HEIGHT = 140;
+const TURN_HEIGHT = 132;
+
+/** True when the board has nothing to show for a command, so its explanation matters more. */
+function hasEndedWithoutChange({ outcome }: CommandEntry<GardenStep>): boolean {
+  return outcome.status === 'understood'
+    ? outcome.results.every(step => step.changes.length === 0)
+    : outcome.status !== 'working';
+}
 
 export function TinyGardenScreen(): ReactElement {
   const { t } = useTranslation('garden');
@@ -78,9 +87,14 @@ export function TinyGardenScreen(): ReactElement {
               ))}
             </CommandScroll>
           ) : (
-            <GardenPane reservedHeight={TURN_HEIGHT}>
+            <GardenPane
+              reservedHeight={TURN_HEIGHT}
+              areChildrenPreferred={
+                latestEntry && hasEndedWithoutChange(latestEntry)
+              }
+            >
               {latestEntry ? (
-                <GardenTurn entry={latestEntry} />
+                <GardenTurn key={latestEntry.id} entry={latestEntry} />
               ) : (
                 <GardenWelcome />
               )}

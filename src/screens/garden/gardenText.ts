@@ -28,8 +28,11 @@ function formatNumbers(t: GardenTranslator, numbers: number[]): string {
     : numbers.join();
 }
 
-/** For example "the top row" or "plots 1 and 5". */
+/** For example "the top row", "plots 1 and 5" or "7 plots". */
 function formatPlots(t: GardenTranslator, plotNumbers: number[]): string {
+  if (plotNumbers.length > MAX_LISTED_PLOT_COUNT) {
+    return t('manyPlots', { count: plotNumbers.length });
+  }
   const row = (['top', 'middle', 'bottom'] as const).find(
     name => GARDEN_ROWS[name].join() === plotNumbers.join(),
   );

@@ -3,7 +3,7 @@ import { useAppStore, useServices } from '../../hooks/useAppContext';
 import type { GardenState, GardenStep } from '../../types/garden';
 
 /** Long enough for the effects of one move to finish. */
-export const STEP_DURATION_MS = 900;
+const STEP_DURATION_MS = 900;
 
 export interface GardenPlayback {
   garden: GardenState;
