@@ -10,6 +10,7 @@ import type {
 } from '../../src/types/engine';
 import { subscribeToAbort, waitForTimeout } from '../../src/utils/abort';
 import type { ReplyScript, ScriptedReply } from '../replies/replyScript';
+import { createBenchmarkSample } from './benchmarkSample';
 import { createDeferred, type Deferred } from './deferred';
 import { readGgufHeader } from './gguf';
 import type { MemoryFileSystem } from './memoryFileSystem';
@@ -57,24 +58,6 @@ export interface ScriptedEngine extends InferenceEngine {
 const STOPPABLE_METHODS: EngineMethod[] = ['generate', 'prefill', 'benchmark'];
 const LOAD_STEP_COUNT = 20;
 const CACHE_CONTENT = 'KV cache';
-
-function createBenchmarkSample(
-  { promptTokens }: BenchmarkRequest,
-  options: EngineLoadOptions,
-  runIndex: number,
-): BenchmarkSample {
-  const speedFactor =
-    (options.backend === 'gpu' ? 1.4 : 1) *
-    (1 - Math.abs(options.threadCount - 4) * 0.08) *
-    (1 + 0.04 * Math.sin(runIndex * 2));
-  const prefillTps = 310 * speedFactor;
-  const decodeTps = (options.drafterPath ? 27 : 19) * speedFactor;
-  return {
-    prefillTps,
-    decodeTps,
-    ttftMs: Math.round((promptTokens / prefillTps + 1 / decodeTps) * 1000),
-  };
-}
 
 /** Replaces llama.rn, and throws wherever the real engine would crash or misbehave. */
 export function createScriptedEngine(

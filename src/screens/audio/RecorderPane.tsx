@@ -48,11 +48,12 @@ export function RecorderPane({
     [loadTranscripts, transcripts.length],
   );
 
+  const hasNotice = ['importing', 'denied', 'failed'].includes(captureStatus);
   useEffect(() => {
-    if (['importing', 'denied', 'failed'].includes(captureStatus)) {
+    if (hasNotice) {
       scrollRef.current?.scrollTo({ y: 0 });
     }
-  }, [captureStatus]);
+  }, [hasNotice]);
 
   return (
     <ScreenScroll ref={scrollRef}>
@@ -73,7 +74,7 @@ export function RecorderPane({
           </AppText>
         </View>
       )}
-      {transcripts.length === 0 && !isWide && (
+      {transcripts.length === 0 && !isWide && !hasNotice && (
         <EmptyState
           variant="inline"
           icon={AudioLines}

@@ -12,7 +12,10 @@ import { ProgressRing } from '../../components/visual/ProgressRing';
 import { useAppStore } from '../../hooks/useAppContext';
 import { MAX_CHUNK_SEC } from '../../services/audio/chunking';
 import { formatDuration } from '../../services/audio/formatDuration';
-import { isScribeBusy } from '../../store/transcript/transcriptState';
+import {
+  isScribeBusy,
+  type TranscriptData,
+} from '../../store/transcript/transcriptState';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useScribeActions } from './useScribeActions';
@@ -23,6 +26,29 @@ const COUNTDOWN_SEC = 10;
 /** Below this window height the waveform shrinks, so that the button stays in view. */
 const SHORT_WINDOW_HEIGHT = 700;
 
+const STATUS_ACCENTS = {
+  ready: 'audio',
+  busy: 'audio',
+  recording: 'error',
+  denied: 'warning',
+  unsaved: 'warning',
+} as const;
+
+function getRecorderStatus({
+  capture,
+  job,
+}: TranscriptData): keyof typeof STATUS_ACCENTS {
+  if (job !== null || capture.status === 'importing') {
+    return 'busy';
+  }
+  if (capture.status === 'recording' || capture.status === 'denied') {
+    return capture.status;
+  }
+  return capture.status === 'failed' && capture.isRecordingKept
+    ? 'unsaved'
+    : 'ready';
+}
+
 export function RecorderPanel(): ReactElement {
   const { t } = useTranslation('audio');
   const { startRecording, finishRecording, cancelCapture } = useScribeActions();
@@ -30,7 +56,7 @@ export function RecorderPanel(): ReactElement {
     capture.status === 'recording' ? capture : null,
   );
   const isBusy = useAppStore('transcripts', isScribeBusy);
-  const hasJob = useAppStore('transcripts', ({ job }) => job !== null);
+  const status = useAppStore('transcripts', getRecorderStatus);
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const durationSec = recording?.durationSec ?? 0;
   const remainingSec = Math.ceil(MAX_CHUNK_SEC - durationSec);
@@ -38,15 +64,14 @@ export function RecorderPanel(): ReactElement {
     remainingSec > COUNTDOWN_SEC
       ? t('recorder.recording')
       : t('recorder.secondsLeft', { count: remainingSec });
-  const idleLabel = t(hasJob ? 'recorder.busy' : 'recorder.ready');
 
   return (
     <Panel style={styles.panel}>
       <View>
         <StatusPill
-          label={recording ? recordingLabel : idleLabel}
-          accent={recording ? 'error' : 'audio'}
-          isBusy={hasJob}
+          label={recording ? recordingLabel : t(`recorder.${status}`)}
+          accent={STATUS_ACCENTS[status]}
+          isBusy={status === 'busy'}
         />
       </View>
       <Waveform
