@@ -32,6 +32,7 @@ export interface RecordingFakes {
   display: AppServices['display'] & {
     isKeptAwake: boolean;
     isSplashVisible: boolean;
+    themeMode: string;
   };
   backgroundTransfer: BackgroundTransfer & {
     notification: TransferNotification | null;
@@ -87,6 +88,8 @@ export function createRecordingFakes(): RecordingFakes {
     display: {
       isKeptAwake: false,
       isSplashVisible: true,
+      themeMode: 'system',
+      setThemeMode: mode => (fakes.display.themeMode = mode),
       setKeepAwake: isEnabled => (fakes.display.isKeptAwake = isEnabled),
       hideSplash: () => (fakes.display.isSplashVisible = false),
     },

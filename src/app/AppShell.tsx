@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -17,6 +17,7 @@ import { AppNavigation } from './navigation/AppNavigation';
 export function AppShell(): ReactElement {
   const { display } = useServices();
   const themeMode = useAppStore('settings', state => state.themeMode);
+  useEffect(() => void display.setThemeMode(themeMode), [display, themeMode]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

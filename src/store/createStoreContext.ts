@@ -28,7 +28,7 @@ export function createStoreContext(
     storage: openAppStorage(deviceServices.storage, disposeSignal),
   };
   const notices = createNoticeStore();
-  const settings = createSettingsStore(services);
+  const settings = createSettingsStore(services, notices);
   const keepAwake = createKeepAwake(services.display);
   const networkLog = createNetworkLog(services);
 

@@ -4,6 +4,8 @@ import type { EngineSettings } from '../types/engine';
 import type { GenerationParams } from '../types/model';
 import type { AppServices } from '../types/services';
 import { settingsSchema, type Settings } from '../types/settings';
+import type { NoticeState } from './noticeStore';
+import { reportFailure } from './reportFailure';
 
 export interface SettingsState extends Settings {
   updateSettings(changes: Partial<Settings>): void;
@@ -27,6 +29,7 @@ function replaceEntry<Value>(
 
 export function createSettingsStore(
   services: AppServices,
+  notices: StoreApi<NoticeState>,
 ): StoreApi<SettingsState> {
   const storedSettings = createStoredValue(
     services.storage,
@@ -48,8 +51,10 @@ export function createSettingsStore(
   return createStore<SettingsState>((set, get) => ({
     ...(storedSettings.read() ?? defaults),
     updateSettings(changes) {
-      storedSettings.write(settingsSchema.parse({ ...get(), ...changes }));
       set(changes);
+      reportFailure(notices, () =>
+        storedSettings.write(settingsSchema.parse(get())),
+      );
     },
     setModelParams(modelId, params) {
       get().updateSettings({

@@ -21,6 +21,7 @@ import type {
   NetworkMonitor,
   Permissions,
 } from './platform';
+import type { Settings } from './settings';
 
 export interface AppConfig {
   /** Default of the catalog address setting. Empty until the project has a static host. */
@@ -64,7 +65,12 @@ export interface AppServices {
   links: { openUrl(url: string): Promise<boolean> };
   clipboard: { copyText(text: string): void };
   haptics: { trigger(kind: 'light' | 'success' | 'warning'): void };
-  display: { setKeepAwake(isEnabled: boolean): void; hideSplash(): void };
+  display: {
+    setKeepAwake(isEnabled: boolean): void;
+    hideSplash(): void;
+    /** Themes the system's own parts: the status bar, pickers and share sheets. */
+    setThemeMode(mode: Settings['themeMode']): void;
+  };
   clock: Clock;
   config: AppConfig;
 }

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
   type Theme,
 } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { SheetProvider } from '../../components/shared/SheetProvider';
 import { useTheme } from '../../theme/useTheme';
 import { RootNavigator } from './RootNavigator';
 
@@ -26,9 +26,9 @@ export function AppNavigation({ onReady }: AppNavigationProps): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme} onReady={onReady}>
       {/* Inside the container, so that the content of a sheet can navigate. */}
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -3,7 +3,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { hide as hideBootSplash } from 'react-native-bootsplash';
 import { trigger as triggerHaptic } from 'react-native-haptic-feedback';
 import type { AppServices } from '../../types/services';
@@ -35,6 +35,8 @@ export const systemServices: Pick<
     setKeepAwake: isEnabled =>
       isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
     hideSplash: () => hideBootSplash({ fade: true }),
+    setThemeMode: mode =>
+      Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode),
   },
   clock: { getTime: () => Date.now(), getUptimeMs: () => performance.now() },
 };

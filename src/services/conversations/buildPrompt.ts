@@ -2,7 +2,6 @@ import type { Message } from '../../types/conversation';
 import type {
   ChatPrompt,
   PromptMessage,
-  ToolCall,
   ToolDeclaration,
 } from '../../types/engine';
 
@@ -33,22 +32,6 @@ export function groupIntoTurns(messages: Message[]): Turn[] {
   return turns;
 }
 
-function isJsonObject(text: string): boolean {
-  try {
-    return text.trimStart().startsWith('{') && Boolean(JSON.parse(text));
-  } catch {
-    return false;
-  }
-}
-
-/** Chat templates fail on a call without a name or with arguments that are no JSON object. */
-function toReplayableCall({ toolName, toolArguments = '' }: Message): ToolCall {
-  return {
-    name: toolName || 'unknown',
-    argumentsJson: isJsonObject(toolArguments) ? toolArguments : '{}',
-  };
-}
-
 /** Reasoning is replayed only inside the turn that is still being answered. */
 function toResponseMessages(
   responses: Message[],
@@ -61,7 +44,10 @@ function toResponseMessages(
       assistantMessage = message;
       continue;
     }
-    const toolCall = toReplayableCall(message);
+    const toolCall = {
+      name: message.toolName ?? '',
+      argumentsJson: message.toolArguments ?? '',
+    };
     const reasoning = isOpenTurn ? assistantMessage?.reasoning : undefined;
     promptMessages.push(
       {

@@ -1,5 +1,6 @@
 import { searchConversations } from '../../services/conversations/searchConversations';
 import type { Conversation } from '../../types/conversation';
+import { reportFailure } from '../reportFailure';
 import type { ConversationScope } from './conversationScope';
 import type { ConversationState } from './conversationState';
 import { readMessages, readNewConversationState } from './openActions';
@@ -71,7 +72,9 @@ export function createHistoryActions(scope: ConversationScope): HistoryActions {
     searchHistory: (query, signal) =>
       searchConversations(repository, context.services.clock, query, signal),
     renameConversation: (id, title) =>
-      updateConversation(scope, id, { title: title.trim() }),
+      reportFailure(context.notices, () =>
+        updateConversation(scope, id, { title: title.trim() }),
+      ),
     deleteConversation,
     async deleteAllConversations() {
       for (const id of repository.conversations.getIds()) {

@@ -1,6 +1,7 @@
 import { DIRECTORIES } from '../../config/directories';
 import type { Message } from '../../types/conversation';
 import { createId } from '../../utils/id';
+import { reportFailure } from '../reportFailure';
 import type { ConversationScope } from './conversationScope';
 import type { ConversationState } from './conversationState';
 
@@ -39,7 +40,7 @@ export function readNewConversationState({
 
 /** A message that is stored as streaming without an active reply was cut off by the end of the process. */
 export function readMessages(
-  { repository, activeReplies }: ConversationScope,
+  { context, repository, activeReplies }: ConversationScope,
   conversationId: string,
   ids?: string[],
 ): Message[] {
@@ -49,7 +50,7 @@ export function readMessages(
       return message;
     }
     const stoppedMessage: Message = { ...message, status: 'stopped' };
-    collection.save(stoppedMessage);
+    reportFailure(context.notices, () => collection.save(stoppedMessage));
     return stoppedMessage;
   });
 }
@@ -102,7 +103,9 @@ export function createOpenActions(scope: ConversationScope): OpenActions {
   return {
     setDraft(draft) {
       store.setState({ draft });
-      drafts.writeText(store.getState().conversation?.id, draft);
+      reportFailure(scope.context.notices, () =>
+        drafts.writeText(store.getState().conversation?.id, draft),
+      );
     },
 
     startConversation: () => showNewConversation(),

@@ -29,6 +29,25 @@ test('keeps the chosen theme across a restart', async () => {
   expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
+test('applies the chosen theme to the parts that the system draws', async () => {
+  const { user, services } = await renderApp();
+  await pressButton(user, 'Settings');
+
+  await user.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(services.display.themeMode).toBe('dark');
+});
+
+test('reports a setting that cannot be saved', async () => {
+  const { user, services } = await renderApp();
+  await pressButton(user, 'Settings');
+  services.storage.isWriteFailing = true;
+
+  await user.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  expect(await screen.findByText(/Couldn't save/)).toBeOnTheScreen();
+});
+
 test('loads the next model with the chosen processor and threads', async () => {
   const { user, engine } = await renderSettingsAfterChat();
   await user.press(screen.getByRole('radio', { name: 'GPU' }));
