@@ -1,5 +1,13 @@
+const { dependencies } = require('./package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    [
+      'module:@react-native/babel-preset',
+      // Without the version, Babel copies its newer helpers into every module.
+      { enableBabelRuntime: dependencies['@babel/runtime'] },
+    ],
+  ],
   plugins: [
     // zod 4 uses `export * as`, which the preset does not transform.
     '@babel/plugin-transform-export-namespace-from',

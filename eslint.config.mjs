@@ -4,7 +4,12 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const TEST_FILES = ['**/__tests__/**', 'test/**', '**/*.test.*'];
+const TEST_FILES = [
+  '**/__tests__/**',
+  'test/**',
+  '**/*.test.*',
+  '**/*.bench.tsx',
+];
 
 /** Libraries with native code that only an adapter in src/native may import. */
 const NATIVE_LIBRARIES = [

@@ -1,22 +1,26 @@
-import { parseDocument } from 'yaml';
+import { FAILSAFE_SCHEMA, load } from 'js-yaml';
 import { AppError } from '../../utils/appError';
 
 /** Groups: front matter, body. */
 const DOCUMENT_PATTERN =
   /^---+[ \t]*\n([\s\S]*?)^(?:---+|\.\.\.)[ \t]*$([\s\S]*)/m;
 
-/** No valid field is this long, and the YAML parser would block the app for a second on 64 KB. */
+/** No valid field is this long, and parsing it would only block the app. */
 const MAX_YAML_LENGTH = 4096;
 
 function parseYamlString(source: string): string | undefined {
   if (source.length > MAX_YAML_LENGTH) {
     return undefined;
   }
-  // The failsafe schema keeps `1.10` and `no` as written.
-  const document = parseDocument(`value: ${source}`, { schema: 'failsafe' });
-  const value =
-    document.errors.length === 0 ? document.get('value') : undefined;
-  return typeof value === 'string' ? value : undefined;
+  try {
+    // The failsafe schema keeps `1.10` and `no` as written.
+    const { value } = load(`value: ${source}`, { schema: FAILSAFE_SCHEMA }) as {
+      value: unknown;
+    };
+    return typeof value === 'string' ? value : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 /**
