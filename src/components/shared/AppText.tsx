@@ -27,6 +27,10 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, Text does not translate aria-live.
+      accessibilityLiveRegion={
+        textProps['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     justifyContent: 'center',
     borderRadius: RADII.button,
   },

@@ -38,6 +38,8 @@ export interface SheetBodyProps extends SheetHeaderProps {
 
 interface MeasuredSheetBodyProps extends SheetBodyProps {
   hasOpened: boolean;
+  /** Touches are ignored while true, so that a double tap confirms only once. */
+  isClosing: boolean;
   /** Receives the height at which nothing would scroll. */
   onMeasure: (height: number) => void;
 }
@@ -47,6 +49,7 @@ export function SheetBody({
   footer,
   children,
   hasOpened,
+  isClosing,
   onMeasure,
   ...headerProps
 }: MeasuredSheetBodyProps): ReactElement {
@@ -99,7 +102,7 @@ export function SheetBody({
         role="dialog"
         aria-label={headerProps.title}
         onAccessibilityEscape={headerProps.onClose}
-        style={styles.fill}
+        style={[styles.fill, isClosing && styles.inert]}
       >
         <View onLayout={measurePart('header')}>
           <SheetHeader {...headerProps} />
@@ -135,6 +138,7 @@ export function SheetBody({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  inert: { pointerEvents: 'none' },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

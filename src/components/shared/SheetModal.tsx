@@ -83,6 +83,7 @@ export function SheetModal({
       <SheetBody
         {...bodyProps}
         hasOpened={hasOpened}
+        isClosing={!isOpen}
         onMeasure={setBodyHeight}
       />
     </BottomSheetModal>

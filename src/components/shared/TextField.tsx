@@ -1,5 +1,11 @@
-import { useState, type ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -27,6 +33,14 @@ export function TextField({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const note = error || hint;
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
   return (
     <View style={[styles.container, containerStyle]}>
       <AppText variant="label">{label}</AppText>
