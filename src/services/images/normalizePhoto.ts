@@ -17,7 +17,7 @@ export async function normalizePhoto(
   destinationPath: string,
 ): Promise<void> {
   try {
-    const transform = await readUprightTransform(
+    const transform = readUprightTransform(
       await fileSystem.readBytes(sourcePath, METADATA_BYTE_COUNT),
     );
     await imageProcessor.convertToJpeg({

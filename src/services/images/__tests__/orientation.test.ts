@@ -14,14 +14,19 @@ const STORED_PIXELS = {
   8: ['da', 'eb', 'fc'],
 };
 
-/** A JPEG header whose only segment holds a big-endian TIFF directory with the Orientation tag. */
-function createJpegHeader(orientation) {
+/** The bytes, in hexadecimal, that precede the EXIF block in each format. */
+const PREFIXES = {
+  JPEG: 'ffd8 ffe1 0022 457869660000',
+  PNG: '89504e470d0a1a0a 0000001a 65584966',
+  WebP: '52494646 26000000 57454250 45584946 1a000000',
+  HEIC: '0000000c 66747970 68656963 457869660000',
+};
+
+/** The start of a file whose EXIF block is a big-endian TIFF directory with the Orientation tag. */
+function createFileStart(format, orientation) {
   const tiff = `4d4d002a00000008 0001 0112 0003 00000001 000${orientation}0000 00000000`;
   return Uint8Array.from(
-    Buffer.from(
-      `ffd8 ffe1 0022 457869660000 ${tiff} ffd9`.replaceAll(' ', ''),
-      'hex',
-    ),
+    Buffer.from(`${PREFIXES[format]} ${tiff}`.replaceAll(' ', ''), 'hex'),
   );
 }
 
@@ -37,8 +42,10 @@ function applyTransform(rows, { isMirrored, rotationDegrees }) {
 
 test.each(Object.keys(STORED_PIXELS))(
   'turns a photo with orientation %s upright',
-  async orientation => {
-    const transform = await readUprightTransform(createJpegHeader(orientation));
+  orientation => {
+    const transform = readUprightTransform(
+      createFileStart('JPEG', orientation),
+    );
 
     expect(applyTransform(STORED_PIXELS[orientation], transform)).toEqual(
       UPRIGHT_PIXELS,
@@ -46,9 +53,27 @@ test.each(Object.keys(STORED_PIXELS))(
   },
 );
 
-test('leaves a file without EXIF data as it is', async () => {
-  expect(await readUprightTransform(Uint8Array.of(1, 2, 3))).toEqual({
+test('leaves a file without EXIF data as it is', () => {
+  expect(readUprightTransform(Uint8Array.of(1, 2, 3))).toEqual({
     isMirrored: false,
     rotationDegrees: 0,
   });
+});
+
+test.each(['PNG', 'WebP'])('reads the orientation of a %s file', format => {
+  expect(readUprightTransform(createFileStart(format, 6)).rotationDegrees).toBe(
+    90,
+  );
+});
+
+test('leaves the rotation of a HEIC file to the decoder', () => {
+  expect(readUprightTransform(createFileStart('HEIC', 6)).rotationDegrees).toBe(
+    0,
+  );
+});
+
+test('leaves a file with a truncated EXIF block as it is', () => {
+  const fileStart = createFileStart('JPEG', 6).slice(0, 16);
+
+  expect(readUprightTransform(fileStart).rotationDegrees).toBe(0);
 });
