@@ -17,7 +17,6 @@ import { MessageList } from './MessageList';
 
 interface ConversationMessagesProps {
   task: ConversationTask;
-  header?: ReactElement;
   renderToolMessage?: (message: Message) => ReactNode;
 }
 

@@ -34,8 +34,8 @@ interface ConversationScreenProps {
   composerOptions?: ReactNode;
   /** Hides the message field, as while Ask Image has no photo. */
   isComposerHidden?: boolean;
-  /** Scrolls with the list, above the first message. Left out while `sidePane` is visible. */
-  listHeader?: ReactElement;
+  /** Fixed above the messages. Left out while `sidePane` is visible. */
+  pinnedHeader?: ReactNode;
   /** From 700 points, replaces the history beside the conversation; the history is then a sheet. */
   sidePane?: ReactNode;
   /** Keep its identity stable, or every visible message renders again. */
@@ -49,7 +49,7 @@ export function ConversationScreen({
   emptyState,
   composerOptions,
   isComposerHidden = false,
-  listHeader,
+  pinnedHeader,
   sidePane,
   renderToolMessage,
 }: ConversationScreenProps): ReactElement {
@@ -97,11 +97,11 @@ export function ConversationScreen({
           side={sidePane || historyPane}
           sideWidth={sidePane ? undefined : HISTORY_PANE_WIDTH}
         >
+          {hasConversation && !(isWide && sidePane) && pinnedHeader}
           {hasConversation ? (
             <ConversationMessages
               key={conversationId}
               task={task}
-              header={isWide && sidePane ? undefined : listHeader}
               renderToolMessage={renderToolMessage}
             />
           ) : (

@@ -32,7 +32,6 @@ const SHORT_CONVERSATION_LENGTH = 8;
 
 interface MessageListProps {
   task: ConversationTask;
-  header?: ReactElement;
   renderToolMessage?: (message: Message) => ReactNode;
   onUserMessagePress: (message: Message) => void;
 }
@@ -40,7 +39,6 @@ interface MessageListProps {
 /** The messages of the open conversation. Give it the conversation's id as its key. */
 export function MessageList({
   task,
-  header,
   renderToolMessage,
   onUserMessagePress,
 }: MessageListProps): ReactElement {
@@ -49,10 +47,6 @@ export function MessageList({
   const { pageMargin } = useBreakpoint();
   const messages = useConversation(task, state => state.messages);
   const isReplying = useConversation(task, state => state.isReplying);
-  const hasOlderMessages = useConversation(
-    task,
-    state => state.hasOlderMessages,
-  );
   const contextStartId = useConversation(
     task,
     state => state.conversation?.firstContextMessageId,
@@ -126,8 +120,6 @@ export function MessageList({
         initialScrollIndex={initialIndex}
         onLoad={startFollowing}
         onStartReached={loadOlderMessages}
-        ListHeaderComponent={hasOlderMessages ? null : header}
-        ListHeaderComponentStyle={header && styles.header}
         keyboardDismissMode={
           Platform.OS === 'android' ? 'on-drag' : 'interactive'
         }
@@ -161,7 +153,6 @@ function getRowType(row: MessageRowData): string {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  header: { paddingTop: SPACING.md },
   returnButton: {
     position: 'absolute',
     bottom: SPACING.md,

@@ -28,7 +28,7 @@ export function AskImageScreen(): ReactElement {
           <ContextMeter task="image" />
         </ChipRow>
       }
-      pinnedHeader={hasPhoto ? <PhotoStrip imageUri={imageUri} /> : undefined}
+      pinnedHeader={hasPhoto && <PhotoStrip imageUri={imageUri} />}
       sidePane={hasPhoto && <PhotoPane imageUri={imageUri} />}
     />
   );
