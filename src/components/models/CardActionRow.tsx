@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
   },
   note: { flexShrink: 1 },
   // The buttons' touch targets are taller than their text and reach into the card's padding.

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     overflow: 'hidden',
   },
-  wideTile: { minHeight: 190, padding: SPACING.lg },
+  wideTile: { minHeight: 160, padding: SPACING.lg },
   stripe: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
   watermark: {
     position: 'absolute',

@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AbilityTags } from '../../components/models/AbilityTags';
+import { CardActionRow } from '../../components/models/CardActionRow';
 import { ModelCondition } from '../../components/models/ModelCondition';
 import {
   LicenseFact,
@@ -37,12 +38,15 @@ function ModelDetails({ model }: { model: Model }): ReactElement {
   const decodeRate = useAppStore('benchmark', state =>
     state.getDecodeRate(model.id),
   );
-  const contextLength = useAppStore(
+  const overrides = useAppStore(
     'settings',
-    state =>
-      state.engineOverridesByModel[model.id]?.contextLength ??
-      model.contextLength,
+    state => state.engineOverridesByModel[model.id],
   );
+  const setEngineOverrides = useAppStore(
+    'settings',
+    state => state.setEngineOverrides,
+  );
+  const contextLength = overrides?.contextLength ?? model.contextLength;
   const unlistedBytes =
     model.state === 'ready' ? 0 : model.sizeBytes - sumFileSizes(model.files);
 
@@ -74,6 +78,17 @@ function ModelDetails({ model }: { model: Model }): ReactElement {
         <SourceFact model={model} />
         <LicenseFact model={model} />
       </Panel>
+      {overrides && (
+        <CardActionRow
+          note={t('details.hasOverrides')}
+          actions={[
+            {
+              label: t('common:reset'),
+              onPress: () => setEngineOverrides(model.id, null),
+            },
+          ]}
+        />
+      )}
       <SectionHeading title={t('details.files')} />
       <Panel>
         {model.files.map(({ role, sizeBytes }) => (

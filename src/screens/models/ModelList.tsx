@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -9,13 +10,13 @@ import { Panel } from '../../components/shared/Panel';
 import { SearchField } from '../../components/shared/SearchField';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { SegmentedControl } from '../../components/shared/SegmentedControl';
-import { VirtualList } from '../../components/shared/VirtualList';
 import { TASK_VISUALS } from '../../components/visual/taskVisuals';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
 import { SPACING } from '../../theme/tokens';
 import { useBreakpoint } from '../../theme/useBreakpoint';
 import { ModelCardRow, type ModelActions } from './ModelCardRow';
 import { buildModelRows, MODEL_FILTERS, type ModelFilter } from './modelRows';
+import { useRevealAddedModel } from './useRevealAddedModel';
 import { StorageMeter } from './StorageMeter';
 
 /** A shorter list needs no search field. */
@@ -46,6 +47,8 @@ export function ModelList({
     [models, filter, query, columnCount, totalMemoryBytes],
   );
 
+  const listRef = useRevealAddedModel(models, rows);
+
   function showAllModels(): void {
     setFilter('all');
     setQuery('');
@@ -54,7 +57,10 @@ export function ModelList({
   const emptyCause =
     query.trim() !== '' || filter === 'all' ? 'search' : filter;
   return (
-    <VirtualList
+    <FlashList
+      ref={listRef}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}

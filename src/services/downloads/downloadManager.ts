@@ -17,7 +17,7 @@ export interface DownloadManager {
    * of its manifest. Rejects with `offline` or `insufficientStorage`.
    */
   enqueueDownload(model: Model, isMeteredAllowed: boolean): Promise<void>;
-  pauseDownload(modelId: string): void;
+  pauseDownload(modelId: string): Promise<void>;
   /** Removes the download's files. The record changes at once. */
   cancelDownload(modelId: string): Promise<void>;
   /** Removes the record at once, then every file of the model. */
@@ -112,7 +112,7 @@ export function createDownloadManager(
   return {
     enqueueDownload: (model, isMeteredAllowed) =>
       runExclusively(() => enqueueDownload(model, isMeteredAllowed)),
-    pauseDownload(modelId) {
+    async pauseDownload(modelId) {
       const download = records.get(modelId)?.download;
       if (download !== undefined) {
         records.update(modelId, {

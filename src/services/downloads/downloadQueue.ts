@@ -133,13 +133,17 @@ export function startDownloadQueue(
   }
 
   function requeueInterruptedDownloads(): void {
-    for (const { id, download } of records.getAll()) {
-      if (download?.phase === 'interrupted') {
-        records.update(id, {
-          download: { ...download, phase: 'queued' },
-          error: undefined,
-        });
+    try {
+      for (const { id, download } of records.getAll()) {
+        if (download?.phase === 'interrupted') {
+          records.update(id, {
+            download: { ...download, phase: 'queued' },
+            error: undefined,
+          });
+        }
       }
+    } catch (error) {
+      listeners.onError(error);
     }
     scheduleDownloads();
   }

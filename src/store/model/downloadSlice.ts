@@ -88,7 +88,7 @@ export function createDownloadSlice(
     network: services.network.getStatus(),
     startDownload: (modelId, isMeteredAllowed) =>
       enqueueDownload(modelId, isMeteredAllowed).catch(showError),
-    pauseDownload: downloads.pauseDownload,
+    pauseDownload: modelId => downloads.pauseDownload(modelId).catch(showError),
     cancelDownload: modelId =>
       downloads.cancelDownload(modelId).catch(showError),
     deleteModel: modelId => removeModel(modelId).catch(showError),

@@ -25,7 +25,7 @@ export interface DownloadSlice {
   network: NetworkStatus;
   /** Also resumes or retries a download, and adds the missing files of a text-only model. */
   startDownload(modelId: string, isMeteredAllowed?: boolean): Promise<void>;
-  pauseDownload(modelId: string): void;
+  pauseDownload(modelId: string): Promise<void>;
   cancelDownload(modelId: string): Promise<void>;
   /** Unloads the model and removes its files and settings. Conversations and results stay. */
   deleteModel(modelId: string): Promise<void>;

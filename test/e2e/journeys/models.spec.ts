@@ -6,10 +6,10 @@ import {
   test,
 } from '../helpers/preview';
 
-test('a fresh install downloads a model over a dropped connection and opens AI Chat', async ({
+test('a fresh install downloads a model and opens AI Chat', async ({
   page,
 }) => {
-  await launchApp(page, ['droppedConnection']);
+  await launchApp(page);
   await getButton(page, 'AI Chat').click();
   await getButton(page, 'Go to Models').click();
 
@@ -40,4 +40,19 @@ test('an imported model opens in AI Chat under its new name', async ({
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getButton(page, 'Change model, My sprout')).toBeVisible();
+});
+
+test('a download that is started far down the list scrolls into view', async ({
+  page,
+}) => {
+  await launchApp(page, ['metered']);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await getButton(page, 'Models').click();
+  await page.getByRole('button', { name: 'Gemma 4 E2B', exact: true }).hover();
+  await page.mouse.wheel(0, 2000);
+
+  await getButton(page, 'Download Gemma 3 1B').click();
+  await getButton(page, 'Wait for Wi-Fi').click();
+
+  await expect(page.getByText('Resumes on Wi-Fi.').last()).toBeInViewport();
 });

@@ -132,3 +132,72 @@ test('crash during a load', async ({ page }) => {
   await launchApp(page, ['interruptedLoad']);
   await captureState(page, 'home-interrupted-load');
 });
+
+test('500 catalog entries', async ({ page }) => {
+  await launchApp(page, ['library']);
+  await page.evaluate(() => {
+    const { config, transport, fileSystem } = window.standIns;
+    const entries = Array.from({ length: 500 }, (_, index) => ({
+      ...config.bundledCatalog[index % 6],
+      id: `variant-${index}`,
+      name: `Variant ${index} Instruct with a long descriptive name Q4_K_M`,
+    }));
+    transport.send = async ({ destinationPath }) => {
+      fileSystem.putFile(destinationPath, JSON.stringify(entries));
+      return { status: 200, headers: {} };
+    };
+  });
+  await getButton(page, 'Models').click();
+  await getButton(page, 'Refresh catalog').click();
+  await page.getByRole('searchbox').fill('variant 12');
+  await captureState(page, 'models-search');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'AI Chat').click();
+  await captureState(page, 'picker-long');
+});
+
+test('text-only model', async ({ page }) => {
+  await launchApp(page);
+  await page.evaluate(() => {
+    const { transport } = window.standIns;
+    const { send } = transport;
+    transport.send = request =>
+      request.url.includes('/manifests/')
+        ? Promise.reject(new Error('Unreachable'))
+        : send(request);
+  });
+  await getButton(page, 'Models').click();
+  await download(page, 'Gemma 4 E2B');
+  await expect(getButton(page, 'Try Gemma 4 E2B again')).toBeVisible({
+    timeout: 30_000,
+  });
+  await captureState(page, 'models-text-only');
+});
+
+test('copying an import', async ({ page }) => {
+  await launchApp(page);
+  await page.evaluate(
+    () =>
+      void (window.standIns.fileSystem.copyExternalFile = () =>
+        new Promise(() => {})),
+  );
+  await getButton(page, 'Models').click();
+  await getButton(page, 'Import a model').click();
+  await captureState(page, 'models-import-copying');
+  await getButton(page, 'Close').click();
+  await captureState(page, 'models-import-discard');
+});
+
+test('loading inside a task', async ({ page }) => {
+  await launchApp(page, ['history']);
+  await openTask(page, 'AI Chat');
+  await page.evaluate(
+    () => void (window.standIns.engine.delays.loadMs = 60_000),
+  );
+  await getButton(page, 'Change model').click();
+  await getButton(page, 'Qwen3 0.6B').click();
+  await getButton(page, 'Close').click();
+  await captureState(page, 'task-loading');
+  await getButton(page, 'Cancel').click();
+  await captureState(page, 'task-choose-model');
+});

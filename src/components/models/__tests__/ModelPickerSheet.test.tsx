@@ -79,9 +79,8 @@ test('offers Cancel and Retry after 90 s', async () => {
   engine.holdNext('load');
   // Fake timers would also run 90 s of animation frames, so only this timer is fired.
   const setTimer = jest.spyOn(globalThis, 'setTimeout');
-  await actAndFlush(() =>
-    fireEvent.press(screen.getByRole('button', { name: 'Gemma 4 E2B' })),
-  );
+  fireEvent.press(screen.getByRole('button', { name: 'Gemma 4 E2B' }));
+  await actAndFlush();
   const [fireTimer] = setTimer.mock.calls.find(
     ([, delayMs]) => delayMs === 90_000,
   );

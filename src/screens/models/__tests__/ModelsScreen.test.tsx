@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { DEV_CATALOG, DEV_CATALOG_URL } from '../../../../dev/hosts/devCatalog';
-import { enterText, pressButton } from '../../../../test/helpers/chatActions';
+import {
+  completeTurn,
+  enterText,
+  pressButton,
+} from '../../../../test/helpers/chatActions';
 import { queuePickedFile } from '../../../../test/helpers/modelLibrary';
 import {
   actAndFlush,
   pressTile,
   renderApp,
+  renderTask,
 } from '../../../../test/helpers/renderApp';
 import {
   createTestServices,
@@ -93,6 +98,20 @@ describe('the library', () => {
     await pressButton(user, 'Delete');
 
     expect(services.fileSystem.getPaths('models')).toEqual([]);
+  });
+
+  test('a deleted model’s conversations stay readable', async () => {
+    const app = await renderTask('AI Chat');
+    await completeTurn(app, 'Name a fern', 'Bracken');
+    await pressButton(app.user, 'Back');
+    await pressTile(app.user, 'Models');
+
+    await pressButton(app.user, 'Delete Gemma 4 E2B');
+    await pressButton(app.user, 'Delete');
+    await pressButton(app.user, 'Back');
+    await pressTile(app.user, 'AI Chat');
+
+    expect(await screen.findByText('Bracken')).toBeOnTheScreen();
   });
 
   test('the details list the files', async () => {
