@@ -70,7 +70,7 @@ export function ComparisonColumn({
               key={index}
               variant="mono"
               tone={isDifferent ? accent : 'muted'}
-              numberOfLines={1}
+
               aria-label={
                 isDifferent ? t('comparison.differs', { value }) : undefined
               }

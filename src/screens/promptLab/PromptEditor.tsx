@@ -19,7 +19,7 @@ import { usePromptTokenCount } from './usePromptTokenCount';
 
 export function PromptEditor(): ReactElement {
   const { t } = useTranslation('promptLab');
-  const { isWide } = useBreakpoint();
+  const { isWide, isNarrow } = useBreakpoint();
   const draft = useAppStore('promptLab', state => state.draft);
   const updateDraft = useAppStore('promptLab', state => state.updateDraft);
   const [isPromptShown, setIsPromptShown] = useState(false);
@@ -43,7 +43,7 @@ export function PromptEditor(): ReactElement {
           ))}
         </ChipRow>
       </View>
-      <Panel style={styles.panel}>
+      <Panel style={!isNarrow && styles.compactPanel}>
         <View style={styles.row}>
           <AppText variant="overline">{fieldLabel}</AppText>
           {template !== 'freeForm' && (
@@ -85,7 +85,7 @@ export function PromptEditor(): ReactElement {
 
 const styles = StyleSheet.create({
   editor: { gap: SPACING.sm, marginTop: -SPACING.xs },
-  panel: { gap: 0, paddingVertical: 0 },
+  compactPanel: { gap: 0, paddingVertical: 0 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

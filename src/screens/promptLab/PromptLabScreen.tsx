@@ -14,7 +14,7 @@ import { useBreakpoint } from '../../theme/useBreakpoint';
 import { PromptEditor } from './PromptEditor';
 import { RunControls } from './RunControls';
 import { RunHistorySheet } from './RunHistorySheet';
-import { RunResults } from './RunResults';
+import { RecentRuns, RunResults } from './RunResults';
 import { useResultScroll } from './useResultScroll';
 
 export function PromptLabScreen(): ReactElement {
@@ -80,7 +80,9 @@ export function PromptLabScreen(): ReactElement {
             style={styles.pane}
           >
             <PromptEditor />
-            {!isWide && results}
+            {isWide
+              ? hasShownRun && <RecentRuns onOpenHistory={openHistory} />
+              : results}
           </ScreenScroll>
           {isWide && (
             <ScreenScroll

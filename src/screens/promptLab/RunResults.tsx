@@ -84,12 +84,35 @@ function FirstRunHint(): ReactElement {
   );
 }
 
+export function RecentRuns({ onOpenHistory }: RunResultsProps): ReactElement {
+  const { t } = useTranslation('promptLab');
+  const runs = useAppStore('promptLab', state => state.runs);
+  const showRuns = useAppStore('promptLab', state => state.showRuns);
+  return (
+    <ResultSection
+      title={t('history.recent')}
+      action={{
+        label: t('history.showAll'),
+        onPress: () => onOpenHistory(null),
+      }}
+    >
+      {runs.slice(0, RECENT_RUN_COUNT).map(run => (
+        <RunListItem
+          key={run.id}
+          run={run}
+          onPress={() => showRuns([run.id])}
+        />
+      ))}
+    </ResultSection>
+  );
+}
+
 /** A comparison, one run, the recent runs, or a hint when there are none. */
 export function RunResults({ onOpenHistory }: RunResultsProps): ReactElement {
   const { t } = useTranslation('promptLab');
   const runs = useAppStore('promptLab', state => state.runs);
   const shownRunIds = useAppStore('promptLab', state => state.shownRunIds);
-  const showRuns = useAppStore('promptLab', state => state.showRuns);
+
   const [run, otherRun] = shownRunIds.map(id =>
     runs.find(candidate => candidate.id === id),
   );
@@ -126,23 +149,7 @@ export function RunResults({ onOpenHistory }: RunResultsProps): ReactElement {
   if (runs.length === 0) {
     return <FirstRunHint />;
   }
-  return (
-    <ResultSection
-      title={t('history.recent')}
-      action={{
-        label: t('history.showAll'),
-        onPress: () => onOpenHistory(null),
-      }}
-    >
-      {runs.slice(0, RECENT_RUN_COUNT).map(recentRun => (
-        <RunListItem
-          key={recentRun.id}
-          run={recentRun}
-          onPress={() => showRuns([recentRun.id])}
-        />
-      ))}
-    </ResultSection>
-  );
+  return <RecentRuns onOpenHistory={onOpenHistory} />;
 }
 
 const styles = StyleSheet.create({

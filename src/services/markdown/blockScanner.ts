@@ -1,4 +1,5 @@
 import {
+  MAX_CHUNK_LENGTH,
   getLastChunk,
   replaceLastChunk,
   type Block,
@@ -160,6 +161,12 @@ function continueCode(
   );
 }
 
+/** A delimiter on its own line surely opens a formula, while "$$ is a lot" may be prose. */
+function canSpanBlankLines(formula: Block): boolean {
+  const source = getLastChunk(formula);
+  return /^.{2} *(\n|$)/.test(source) && source.length < MAX_CHUNK_LENGTH;
+}
+
 /** Null when the line starts a new block. */
 function continueBlock(
   block: Block,
@@ -170,11 +177,13 @@ function continueBlock(
   if (block.kind === 'code') {
     return continueCode(block, continued, state.blankLineCount);
   }
+  if (block.kind === 'math') {
+    return state.blankLineCount === 0 || canSpanBlankLines(block)
+      ? appendText(block, `\n${content}`)
+      : null;
+  }
   if (state.blankLineCount > 0) {
     return null;
-  }
-  if (block.kind === 'math') {
-    return appendText(block, `\n${content}`);
   }
   if (
     containers.length < block.containers.length ||
@@ -190,6 +199,13 @@ function continueBlock(
   }
   if (block.kind !== 'paragraph') {
     return null;
+  }
+  if (
+    content.trim() === '$$' &&
+    getLastChunk(block).split('$$').length % 2 === 0
+  ) {
+    // It closes a formula that began in the middle of a line.
+    return appendText(block, '\n$$');
   }
   if (
     HEADING_UNDERLINE.test(content) &&

@@ -47,6 +47,31 @@ const mathDocument = new HTMLDocument(adaptor.createDocument(), adaptor, {
   OutputJax: new SVG({ fontCache: 'none' }),
 });
 
+/** MathJax crops a stretched glyph with a nested `svg`, whose position react-native-svg ignores. */
+function replaceNestedSvg(svg: LiteElement): void {
+  const viewBox: string = adaptor.getAttribute(svg, 'viewBox');
+  const [x = 0, y = 0, width = 0, height = 0] = viewBox.split(' ').map(Number);
+  const [left = 0, top = 0] = ['x', 'y'].map(name =>
+    Number(adaptor.getAttribute(svg, name) ?? 0),
+  );
+  // Equal ids name equal rectangles, so formulas can share a page.
+  const id = `clip${viewBox.replace(/[ .]/g, '_')}`;
+  const clipPath = adaptor.node('clipPath', { id }, [
+    adaptor.node('rect', { x, y, width, height }),
+  ]);
+  const content = adaptor.node('g', { 'clip-path': `url(#${id})` }, [
+    ...svg.children,
+  ] as LiteElement[]);
+  const transform = `translate(${left - x},${top - y})`;
+  adaptor.replace(
+    adaptor.node('g', { transform }, [
+      adaptor.node('defs', {}, [clipPath]),
+      content,
+    ]),
+    svg,
+  );
+}
+
 /** Leaves only what react-native-svg draws, and applies the rule width that MathJax keeps in a style sheet. */
 function reduceToDrawing(element: LiteElement): void {
   if (!DRAWING_ELEMENTS.includes(element.kind)) {
@@ -79,6 +104,10 @@ function convertToSvg(tex: string, isDisplay: boolean): LiteElement {
   }) as LiteElement;
   const svg = adaptor.firstChild(container) as LiteElement;
   reduceToDrawing(svg);
+  adaptor
+    .tags(svg, 'svg')
+    .filter(element => element !== svg)
+    .forEach(replaceNestedSvg);
   adaptor.removeAttribute(svg, 'width');
   adaptor.removeAttribute(svg, 'height');
   return svg;

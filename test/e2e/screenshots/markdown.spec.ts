@@ -28,6 +28,7 @@ const REPLIES = {
     String.raw`$$x = \frac{-b \pm \sqrt{b^2 - 4ac}}{2a}$$`,
     String.raw`\[ \left(\begin{array}{cc|c} 1 & 2 & 5 \\ 3 & 4 & 6 \end{array}\right) \quad \underbrace{a + b + c + d}_{\text{Größe}} \]`,
     String.raw`$$\sum_{n=0}^{\infty} \frac{x^n}{n!} = 1 + x + \frac{x^2}{2} + \frac{x^3}{6} + \frac{x^4}{24} + \frac{x^5}{120} + \cdots$$`,
+    String.raw`$$\begin{pmatrix} 1 \\ 2 \\ 3 \\ 4 \end{pmatrix} \begin{vmatrix} a & b \\ c & d \end{vmatrix} \quad \overline{xyz} \quad \overrightarrow{ABC}$$`,
     String.raw`So $$\dfrac{1}{2} + \dfrac{1}{3}$$ is $\boxed{5/6}$, and $\oops{x}$ stays text.`,
   ],
 };
@@ -41,7 +42,7 @@ async function showReply(page: Page, blocks: string[]): Promise<void> {
   );
   await page.getByRole('textbox', { name: 'Message' }).fill('Show me');
   await getButton(page, 'Send').click();
-  await expect(page.getByText(/to start/)).toBeVisible();
+  await expect(getButton(page, 'Regenerate')).toBeVisible();
 }
 
 for (const [name, blocks] of Object.entries(REPLIES)) {

@@ -87,6 +87,12 @@ describe('block structure', () => {
       'So:\n$$\nx\n- y\n$$\nEnd',
       ['paragraph So:', 'math $$\nx\n- y\n$$', 'paragraph End'],
     ],
+    ['display maths with blank lines', '$$\n\nx\n\n$$', ['math $$\nx\n$$']],
+    [
+      'display maths that starts after text',
+      'So: $$\nx\n$$\n\nEnd',
+      ['paragraph So: $$\nx\n$$', 'paragraph End'],
+    ],
     ['bracketed display maths', '\\[ x \\]', ['math \\[ x \\]']],
     [
       'text after display maths',

@@ -44,3 +44,13 @@ test.each([
 ])('refuses %s', (_name, tex) => {
   expect(typesetFormula(tex, true)).toBeNull();
 });
+
+test('draws a stretched bracket without a nested svg element', () => {
+  const { xml } = typesetFormula(
+    '\\begin{pmatrix} 1 \\\\ 2 \\\\ 3 \\\\ 4 \\end{pmatrix}',
+    true,
+  );
+
+  expect(xml.match(/<svg/g)).toHaveLength(1);
+  expect(xml).toContain('<clipPath');
+});
