@@ -5,14 +5,12 @@ const UNCOMPILED_PACKAGES = [
   '@gorhom',
   '@noble',
   '@shopify/flash-list',
-  'exifreader',
   'lucide-react-native',
   'marked',
   'nanoid',
   'react-error-boundary',
   'standard-navigation',
   'whatwg-url-minimum',
-  'yaml',
 ];
 
 module.exports = {

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { MobileActionsScreen } from '../../screens/actions/MobileActionsScreen';
 import { AudioScribeScreen } from '../../screens/audio/AudioScribeScreen';
 import { BenchmarkScreen } from '../../screens/benchmark/BenchmarkScreen';
@@ -22,8 +23,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** `getComponent` lets Metro's inline requires evaluate a screen's modules on its first visit. */
 export function RootNavigator(): ReactElement {
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Home" getComponent={() => HomeScreen} />
       <Stack.Screen name="Chat" getComponent={() => ChatScreen} />
       <Stack.Screen name="AskImage" getComponent={() => AskImageScreen} />
