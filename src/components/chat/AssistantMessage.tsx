@@ -88,6 +88,7 @@ export function AssistantMessage({
       {message.error && (
         <NoticePanel
           kind="error"
+          isAnnounced={false}
           message={getErrorText(message.error)}
           actions={
             onRegenerate && [

@@ -1,8 +1,8 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View, type TextInput } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../hooks/useAppContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII, SPACING } from '../../theme/tokens';
@@ -21,12 +21,10 @@ interface ComposerProps {
   /** While true, the "Send" button is a "Stop" button. Typing stays possible. */
   isBusy?: boolean;
   onStop?: () => void;
-  isSendDisabled?: boolean;
   /** The return key sends, as suits one-line commands, and adds no line break. */
   isSentOnReturn?: boolean;
   /** A row above the field, such as a ChipRow. */
   options?: ReactNode;
-  inputRef?: Ref<TextInput>;
 }
 
 /** The message field with its options. Place it in a BottomBar, or in the `bottomBar` of a frame. */
@@ -37,16 +35,14 @@ export function Composer({
   onSend,
   isBusy = false,
   onStop,
-  isSendDisabled = false,
   isSentOnReturn = false,
   options,
-  inputRef,
 }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { haptics } = useServices();
   const maxHeight = useWindowDimensions().height * MAX_FIELD_WINDOW_FRACTION;
-  const canSend = value.trim() !== '' && !isBusy && !isSendDisabled;
+  const canSend = value.trim() !== '' && !isBusy;
 
   const sendText = (): void => {
     if (canSend) {
@@ -60,7 +56,6 @@ export function Composer({
       {options}
       <View style={styles.field}>
         <BareInput
-          ref={inputRef}
           aria-label={placeholder}
           placeholder={placeholder}
           value={value}

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
@@ -15,6 +16,7 @@ export function ContextLimitBanner(): ReactElement | null {
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const [isDismissed, setIsDismissed] = useState(false);
+  useIosAnnouncement(t('context.notice'));
   if (isDismissed) {
     return null;
   }

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { getToneColor, type Tone } from '../../theme/themes';
 import {
@@ -13,7 +13,6 @@ export interface AppTextProps extends TextProps {
   /** Defaults to `overline` for the overline variant, and to `text` otherwise. */
   tone?: Tone;
   isCentered?: boolean;
-  ref?: Ref<Text>;
 }
 
 export function AppText({

@@ -2,13 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../hooks/useAppContext';
-import { IconButton, type IconButtonProps } from './IconButton';
+import { IconButton } from './IconButton';
 
 const CONFIRMATION_MS = 1500;
 
@@ -16,17 +12,10 @@ interface CopyButtonProps {
   text: string;
   /** Accessible name; defaults to "Copy". */
   label?: string;
-  variant?: IconButtonProps['variant'];
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Copies `text`, and briefly shows a check mark. */
-export function CopyButton({
-  text,
-  label,
-  variant = 'plain',
-  style,
-}: CopyButtonProps): ReactElement {
+export function CopyButton({ text, label }: CopyButtonProps): ReactElement {
   const { t } = useTranslation();
   const { clipboard, haptics } = useServices();
   const [isCopied, setIsCopied] = useState(false);
@@ -50,10 +39,9 @@ export function CopyButton({
     <IconButton
       icon={isCopied ? Check : Copy}
       accent={isCopied ? 'success' : undefined}
-      variant={variant}
+      variant="plain"
       label={label ?? t('copy')}
       onPress={copyText}
-      style={style}
     />
   );
 }

@@ -4,7 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import type { AccentName } from '../../theme/themes';
 import { SPACING } from '../../theme/tokens';
 import { Icon } from '../visual/Icon';
@@ -29,7 +30,8 @@ interface NoticePanelProps {
   icon?: LucideIcon;
   /** What fixes it. Buttons are outlined unless they name a variant. */
   actions?: readonly ButtonProps[];
-  style?: StyleProp<ViewStyle>;
+  /** Defaults to true for a warning or an error. Pass false for a stored one, which a list mounts again while it scrolls. */
+  isAnnounced?: boolean;
 }
 
 export function NoticePanel({
@@ -38,15 +40,17 @@ export function NoticePanel({
   message,
   icon,
   actions = [],
-  style,
+  isAnnounced = kind === 'error' || kind === 'warning',
 }: NoticePanelProps): ReactElement {
   const visual = NOTICE_VISUALS[kind];
+  const text = title === undefined ? message : `${title}. ${message}`;
+  useIosAnnouncement(isAnnounced ? text : undefined);
   return (
-    <Panel accent={visual.accent} style={[styles.panel, style]}>
+    <Panel accent={visual.accent} style={styles.panel}>
       <View
         accessible
         role={kind === 'error' ? 'alert' : undefined}
-        aria-live="polite"
+        aria-live={isAnnounced ? 'polite' : undefined}
         style={styles.row}
       >
         <Icon icon={icon ?? visual.icon} size={20} tone={visual.accent} />

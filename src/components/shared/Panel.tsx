@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { AccentName } from '../../theme/themes';
@@ -8,7 +8,6 @@ import { useTheme } from '../../theme/useTheme';
 interface PanelProps extends ViewProps {
   /** Tints the background and the border. */
   accent?: AccentName;
-  ref?: Ref<View>;
 }
 
 /** A flat bordered surface with a padding of 12 and a gap of 8. Wrap it in ScalePressable to make it a control. */

@@ -15,7 +15,6 @@ interface SegmentedControlProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   accent?: AccentName;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -24,7 +23,6 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   accent = 'primary',
-  isDisabled = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -36,7 +34,6 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            isDisabled={isDisabled}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}

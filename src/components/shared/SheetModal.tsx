@@ -11,7 +11,12 @@ import {
   type ReactElement,
 } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  FadeIn,
+  ReduceMotion,
+  useReducedMotion,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MOTION, RADII, SPACING } from '../../theme/tokens';
@@ -24,6 +29,7 @@ const OPEN_ANIMATION = {
   duration: MOTION.sheetOpenMs,
   easing: Easing.out(Easing.cubic),
 };
+const FADE_IN = FadeIn.duration(MOTION.fadeMs).reduceMotion(ReduceMotion.Never);
 const DRAG_THRESHOLDS: [number, number] = [-8, 8];
 
 export interface SheetProps extends SheetBodyProps {
@@ -90,11 +96,16 @@ export function SheetModal({
   );
 }
 
+/** With reduced motion the library skips the slide, so the sheet fades in. */
 function ModalLayer({ children }: PropsWithChildren): ReactElement {
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, useStyles().layer]}>
+    <Animated.View
+      aria-modal
+      entering={useReducedMotion() ? FADE_IN : undefined}
+      style={[StyleSheet.absoluteFill, useStyles().layer]}
+    >
       {children}
-    </View>
+    </Animated.View>
   );
 }
 

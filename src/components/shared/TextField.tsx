@@ -1,15 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import {
-  AccessibilityInfo,
-  Platform,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { BareInput, type BareInputProps } from './BareInput';
+import { ErrorText } from './ErrorText';
 
 interface TextFieldProps extends BareInputProps {
   /** Shown above the field, and its accessible name. */
@@ -17,14 +12,12 @@ interface TextFieldProps extends BareInputProps {
   /** Shown below the field while there is no error. */
   hint?: string;
   error?: string | null;
-  containerStyle?: StyleProp<ViewStyle>;
 }
 
 export function TextField({
   label,
   hint,
   error,
-  containerStyle,
   style,
   onFocus,
   onBlur,
@@ -32,17 +25,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const note = error || hint;
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (error && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
-
   return (
-    <View style={[styles.container, containerStyle]}>
+    <View style={styles.container}>
       <AppText variant="label">{label}</AppText>
       <BareInput
         aria-label={label}
@@ -63,14 +47,10 @@ export function TextField({
           style,
         ]}
       />
-      {!!note && (
-        <AppText
-          variant="caption"
-          tone={error ? 'error' : 'muted'}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-        >
-          {note}
+      {!!error && <ErrorText text={error} />}
+      {!error && hint !== undefined && (
+        <AppText variant="caption" tone="muted">
+          {hint}
         </AppText>
       )}
     </View>

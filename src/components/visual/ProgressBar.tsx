@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { AccentName } from '../../theme/themes';
 import { RADII } from '../../theme/tokens';
@@ -13,7 +13,6 @@ interface ProgressBarProps {
   label: string;
   accent?: AccentName;
   height?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function ProgressBar({
@@ -21,7 +20,6 @@ export function ProgressBar({
   label,
   accent = 'primary',
   height = 5,
-  style,
 }: ProgressBarProps): ReactElement {
   const { colors, accents } = useTheme();
   const animatedProgress = useAnimatedProgress(progress);
@@ -31,7 +29,7 @@ export function ProgressBar({
   return (
     <View
       {...getProgressProps(label, progress)}
-      style={[styles.bar, { height, backgroundColor: colors.track }, style]}
+      style={[styles.bar, { height, backgroundColor: colors.track }]}
     >
       <Animated.View
         style={[

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   cancelAnimation,
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -46,10 +47,11 @@ function Dot({
 }): ReactElement {
   const opacity = useSharedValue(1);
   useEffect(() => {
-    opacity.value = withDelay(
-      delayMs,
-      withRepeat(withTiming(0.3, { duration: MOTION.pulseMs }), -1, true),
-    );
+    // A fade is no movement, so it also runs with reduced motion.
+    const reduceMotion = ReduceMotion.Never;
+    const fade = withTiming(0.3, { duration: MOTION.pulseMs, reduceMotion });
+    const pulse = withRepeat(fade, -1, true, undefined, reduceMotion);
+    opacity.value = withDelay(delayMs, pulse, reduceMotion);
     return () => cancelAnimation(opacity);
   }, [delayMs, opacity]);
   const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));

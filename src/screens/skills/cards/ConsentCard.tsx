@@ -6,6 +6,7 @@ import { Button } from '../../../components/shared/Button';
 import { ButtonRow } from '../../../components/shared/ButtonRow';
 import { Panel } from '../../../components/shared/Panel';
 import { useAppStore } from '../../../hooks/useAppContext';
+import { useIosAnnouncement } from '../../../hooks/useIosAnnouncement';
 import type { Message } from '../../../types/conversation';
 import type { ConsentRequest } from '../../../types/toolPayload';
 import { SourceText } from '../SourceText';
@@ -24,6 +25,8 @@ export function ConsentCard({
 }: ConsentCardProps): ReactElement {
   const { t } = useTranslation('skills');
   const answerConsent = useAppStore('skills', state => state.answerConsent);
+  const title = t('consent.title', { host });
+  useIosAnnouncement(title);
   return (
     <Panel accent="warning" aria-live="polite">
       <StepHeader
@@ -34,7 +37,7 @@ export function ConsentCard({
       />
       {/* Never truncated: the end of a host name says who owns it. */}
       <AppText variant="title" role="heading">
-        {t('consent.title', { host })}
+        {title}
       </AppText>
       <AppText tone="muted">{t('consent.message', { skillName })}</AppText>
       <SourceText
