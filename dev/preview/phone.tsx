@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
 import type { StandIns } from '../standIns/createStandIns';
 import { createFontScaleSetter } from './fontScale';
+import { getNativeProp } from './nativeProps';
 import { createPreviewServices } from './previewServices';
 import { SCENARIOS } from './scenarios';
 
@@ -12,6 +13,7 @@ declare global {
     /** For the page around the frame, and for browser tests. */
     standIns: StandIns;
     setFontScale(fontScale: number): void;
+    getNativeProp: typeof getNativeProp;
   }
 }
 
@@ -24,6 +26,7 @@ for (const [name, scenario] of Object.entries(SCENARIOS)) {
 }
 window.standIns = services;
 window.setFontScale = createFontScaleSetter();
+window.getNativeProp = getNativeProp;
 
 // A phone has its fonts before the first layout.
 await Promise.all([...document.fonts].map(font => font.load()));

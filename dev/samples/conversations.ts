@@ -1,5 +1,6 @@
 import { createConversationRepository } from '../../src/services/conversations/conversationRepository';
-import type { Message } from '../../src/types/conversation';
+import { DIRECTORIES } from '../../src/config/directories';
+import type { ConversationTask, Message } from '../../src/types/conversation';
 import { createId } from '../../src/utils/id';
 import type { StandIns } from '../standIns/createStandIns';
 import type { SampleSeeder } from './sampleSeeder';
@@ -7,6 +8,8 @@ import type { SampleSeeder } from './sampleSeeder';
 const HOUR_MS = 3_600_000;
 
 interface SampleConversation {
+  /** Defaults to `chat`. */
+  task?: ConversationTask;
   title: string;
   ageHours: number;
   turns: { question: string; reply: Partial<Message> }[];
@@ -48,6 +51,23 @@ const SAMPLES: SampleConversation[] = [
     ],
   },
   {
+    task: 'image',
+    title: 'What plant is this?',
+    ageHours: 3,
+    turns: [
+      {
+        question: 'What plant is this?',
+        reply: { text: 'A **sunflower**, growing in a terracotta pot.' },
+      },
+      {
+        question: 'How often should I water it?',
+        reply: {
+          text: 'Whenever the top of the soil feels dry: on a sunny windowsill, about **every two days**.',
+        },
+      },
+    ],
+  },
+  {
     title: 'Train speed',
     ageHours: 0,
     turns: [
@@ -64,15 +84,24 @@ const SAMPLES: SampleConversation[] = [
   },
 ];
 
-function seedChatConversations(services: StandIns): void {
-  const repository = createConversationRepository(services, 'chat');
-  for (const { title, ageHours, turns } of SAMPLES) {
+async function seedConversations(services: StandIns): Promise<void> {
+  for (const { task = 'chat', title, ageHours, turns } of SAMPLES) {
+    const repository = createConversationRepository(services, task);
     const timeMs = services.clock.getTime() - ageHours * HOUR_MS;
     const id = createId(timeMs);
     const createdAt = new Date(timeMs).toISOString();
+    const imageUri =
+      task === 'image' ? `${DIRECTORIES.images}/${id}.jpg` : undefined;
+    if (imageUri !== undefined) {
+      await services.fileSystem.writeBytes(
+        imageUri,
+        services.camera.getPhoto('back'),
+      );
+    }
     repository.conversations.save({
       id,
-      task: 'chat',
+      task,
+      imageUri,
       modelId: 'gemma-4-e2b',
       modelName: 'Gemma 4 E2B',
       title,
@@ -104,4 +133,4 @@ function seedChatConversations(services: StandIns): void {
   }
 }
 
-export const CONVERSATION_SAMPLES: SampleSeeder[] = [seedChatConversations];
+export const CONVERSATION_SAMPLES: SampleSeeder[] = [seedConversations];

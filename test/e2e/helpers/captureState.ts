@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { join } from 'node:path';
+import { expectAccessible } from './accessibility';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../../../output/screenshots');
 const HEIGHT_BY_WIDTH: Record<string, number> = {
@@ -31,7 +32,7 @@ async function applySize(page: Page, size: string) {
 
 /**
  * Saves what is on screen as `<name>-<size>-<theme>.png` for every size and
- * theme, then restores the phone's size. A size is a width in points, or
+ * theme, checks its accessibility, then restores the phone's size. A size is a width in points, or
  * `<width>x<font scale>`. `prepare` runs after each resize, to scroll for example.
  */
 export async function captureState(
@@ -44,6 +45,7 @@ export async function captureState(
   for (const size of SIZES) {
     await applySize(page, size);
     await prepare?.();
+    await expectAccessible(page, `${name}-${size}`);
     for (const colorScheme of THEMES) {
       await page.emulateMedia({ colorScheme });
       await page.evaluate(

@@ -6,10 +6,14 @@ export async function sendMessage(page: Page, text: string) {
   await getButton(page, 'Send').click();
 }
 
-/** Launches with the sample history and opens its conversation `title` in AI Chat. */
-export async function openSampleConversation(page: Page, title: string) {
+/** Launches with the sample history and opens its conversation `title` in the task `tileName`. */
+export async function openSampleConversation(
+  page: Page,
+  title: string,
+  tileName = 'AI Chat',
+) {
   await launchApp(page, ['history']);
-  await openTask(page, 'AI Chat');
+  await openTask(page, tileName);
   await getButton(page, 'History').click();
   await getButton(page, title).click();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,9 +1,10 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 import type { ScenarioName } from '../../../dev/preview/scenarios';
+import { expectAccessible } from './accessibility';
 
 export { expect };
 
-/** Playwright's `test`, which also fails on a console error or an uncaught exception. */
+/** Playwright's `test`, which also fails on a console error, an uncaught exception or an inaccessible last screen. */
 export const test = baseTest.extend({
   baseURL: process.env.PREVIEW_URL,
   page: async ({ page }, runTest) => {
@@ -14,6 +15,7 @@ export const test = baseTest.extend({
     );
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     await runTest(page);
+    await expectAccessible(page, 'the last screen');
     expect(errors, 'console errors').toEqual([]);
   },
 });

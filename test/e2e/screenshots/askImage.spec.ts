@@ -1,4 +1,5 @@
 import { captureState } from '../helpers/captureState';
+import { openSampleConversation } from '../helpers/chat';
 import {
   expect,
   getButton,
@@ -32,4 +33,20 @@ test('Ask Image with denied permissions', async ({ page }) => {
 
   await getButton(page, 'Take a photo').click();
   await captureState(page, 'image-camera-denied');
+});
+
+test('Ask Image without a camera', async ({ page }) => {
+  await launchApp(page, ['library', 'noCamera']);
+  await openTask(page, 'Ask Image');
+
+  await getButton(page, 'Take a photo').click();
+  await captureState(page, 'image-no-camera');
+});
+
+test('Ask Image history', async ({ page }) => {
+  await openSampleConversation(page, 'What plant', 'Ask Image');
+  await captureState(page, 'image-follow-up');
+
+  await getButton(page, 'History').click();
+  await captureState(page, 'image-history');
 });
