@@ -81,8 +81,8 @@ export interface InferenceRunner {
   ): Promise<BenchmarkSample | null>;
   /**
    * Evaluates a prompt ahead of time; see `InferenceEngine.prefill`. Any other
-   * call takes over, and nothing runs in the background or in low-power mode.
-   * Never rejects.
+   * call takes over. Nothing runs in the background, in low-power mode, or while
+   * the model's latest call is a failed one. Never rejects.
    */
   prefill(prompt: Prompt, options?: CallOptions): Promise<void>;
   /** Loads the projector while the user records or picks media, under the same rules as `prefill`. */

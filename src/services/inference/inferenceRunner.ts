@@ -41,6 +41,8 @@ export function createInferenceRunner({
 }: RunnerDependencies): InferenceRunner {
   const { engine, lifecycle, clock, device } = services;
   let loadedContext: LoadedContext | null = null;
+  /** A failure reloads the model, and a reload starts the next prefill, which could fail forever. */
+  let failedModelId: string | undefined;
 
   function getLoadedContext(): LoadedContext {
     const session = modelSession.getState();
@@ -77,7 +79,7 @@ export function createInferenceRunner({
     await enqueueJob(job, { signal, isIdleWork: true }).catch(() => null);
   }
 
-  /** Runs an engine call that `signal` stops. Resolves with null when it is aborted already. */
+  /** Runs an engine call that `signal` stops. Resolves with null when it is aborted already, or fails while it stops. */
   async function evaluate<Result>(
     { session }: LoadedContext,
     signal: AbortSignal,
@@ -88,13 +90,21 @@ export function createInferenceRunner({
     }
     const unsubscribe = subscribeToAbort(signal, () => engine.stop());
     try {
-      return await call();
+      const result = await call();
+      failedModelId = undefined;
+      return result;
     } catch (cause) {
+      // Metal fails the batch that is running when the app leaves the foreground.
+      const wasStopping = signal.aborted;
       unsubscribe();
       // After an exception the native context stays busy until it is released.
       if (modelSession.getState() === session) {
         void modelSession.load(session.model, { isForced: true });
       }
+      if (wasStopping) {
+        return null;
+      }
+      failedModelId = session.modelId;
       throw toAppError(cause, 'generationFailed');
     } finally {
       unsubscribe();
@@ -135,10 +145,13 @@ export function createInferenceRunner({
         if (options.isCacheCleared) {
           await engine.clearCache();
         }
-        context.markCacheChanged();
-        return evaluate(context, signal, () =>
+        const engineResult = await evaluate(context, signal, () =>
           engine.generate(limitedRequest, stream.push),
         );
+        if (engineResult !== null && engineResult.outputTokenCount > 0) {
+          context.markCacheChanged();
+        }
+        return engineResult;
       },
       { signal: options.signal },
     ).finally(() => {
@@ -185,7 +198,10 @@ export function createInferenceRunner({
 
     async prefill(prompt, { cacheId, signal: callerSignal } = {}) {
       await enqueueIdleJob(async (context, signal) => {
-        if (await device.isLowPowerMode()) {
+        if (
+          context.session.modelId === failedModelId ||
+          (await device.isLowPowerMode())
+        ) {
           return;
         }
         await context.prepareMedia(prompt);
@@ -195,6 +211,9 @@ export function createInferenceRunner({
           await context.selectCache(cacheId);
         }
         await evaluate(context, signal, () => engine.prefill(prompt));
+        if (!signal.aborted && !context.hasCacheFile()) {
+          context.markCacheChanged();
+        }
       }, callerSignal);
       scheduleCacheSave(cacheId);
     },

@@ -15,3 +15,17 @@ export function createLoadMarker(
 ): StoredValue<InterruptedLoad> {
   return createStoredValue(storage, 'loadMarker', interruptedLoadSchema);
 }
+
+export async function runWithLoadMarker<Result>(
+  storage: KeyValueStorage,
+  load: InterruptedLoad,
+  nativeLoad: () => Promise<Result>,
+): Promise<Result> {
+  const loadMarker = createLoadMarker(storage);
+  try {
+    loadMarker.write(load);
+  } catch {
+    // The marker only explains a crash, so a full disk must not prevent the load.
+  }
+  return nativeLoad().finally(loadMarker.remove);
+}

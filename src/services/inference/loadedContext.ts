@@ -2,6 +2,7 @@ import type { Prompt } from '../../types/engine';
 import type { LoadedModelSession } from '../../types/inference';
 import type { AppServices } from '../../types/services';
 import { AppError, toAppError } from '../../utils/appError';
+import { runWithLoadMarker } from './loadMarker';
 import type { PromptCache } from './promptCache';
 
 /** Tracks what one native context holds besides the weights: the projector and a conversation's KV cache. */
@@ -14,7 +15,9 @@ export interface LoadedContext {
   /** Restores the file of `cacheId` unless its cache is in memory. Undefined stands for work without a file. */
   selectCache(cacheId: string | undefined): Promise<void>;
   getCacheId(): string | undefined;
+  /** Call only after a whole prompt was evaluated: until then, the memory may hold another conversation's tokens. */
   markCacheChanged(): void;
+  hasCacheFile(): boolean;
   saveChangedCache(): Promise<void>;
 }
 
@@ -26,14 +29,15 @@ function hasMedia(prompt: Prompt): boolean {
 }
 
 export function createLoadedContext(
-  { engine, fileSystem }: AppServices,
+  { engine, fileSystem, storage }: AppServices,
   promptCache: PromptCache,
   session: LoadedModelSession,
 ): LoadedContext {
-  const { model } = session;
+  const { model, settings } = session;
   let isProjectorLoaded = false;
   let selectedCacheId: string | undefined;
   let isCacheChanged = false;
+  let hasCacheFile = false;
 
   async function loadProjector(): Promise<void> {
     if (isProjectorLoaded) {
@@ -48,7 +52,9 @@ export function createLoadedContext(
       );
     }
     try {
-      await engine.loadProjector(fileSystem.getAbsolutePath(projector.path));
+      await runWithLoadMarker(storage, { modelId: model.id, settings }, () =>
+        engine.loadProjector(fileSystem.getAbsolutePath(projector.path)),
+      );
     } catch (cause) {
       throw new AppError('projectorLoadFailed', toAppError(cause).message, {
         name: model.name,
@@ -68,18 +74,21 @@ export function createLoadedContext(
     async selectCache(cacheId) {
       if (cacheId !== selectedCacheId) {
         selectedCacheId = cacheId;
-        isCacheChanged =
+        isCacheChanged = false;
+        hasCacheFile =
           cacheId !== undefined &&
-          !(await promptCache.restore(cacheId, session));
+          (await promptCache.restore(cacheId, session));
       }
     },
     getCacheId: () => selectedCacheId,
     markCacheChanged() {
       isCacheChanged = true;
     },
+    hasCacheFile: () => hasCacheFile,
     async saveChangedCache() {
       if (selectedCacheId !== undefined && isCacheChanged) {
         isCacheChanged = false;
+        hasCacheFile = true;
         await promptCache.save(selectedCacheId, session);
       }
     },

@@ -9,13 +9,15 @@ import type { AppServices } from '../../types/services';
 import type { Settings } from '../../types/settings';
 import { raceAbort } from '../../utils/abort';
 import { AppError, toAppError } from '../../utils/appError';
+import { detectAppSwitch } from '../device/detectAppSwitch';
+import { waitForForeground } from '../device/waitForForeground';
 import type { CallQueue } from './callQueue';
 import {
   getDefaultThreadCount,
   getRequestedSettings,
   type RequestedSettings,
 } from './engineSettings';
-import { createLoadMarker } from './loadMarker';
+import { runWithLoadMarker } from './loadMarker';
 
 const SLOW_LOAD_MS = 90_000;
 
@@ -26,13 +28,21 @@ interface LoadAttempt {
   result: Promise<boolean>;
 }
 
+/** False after a failure, and after a fallback to the CPU or to decoding without the drafter. */
+function isFullGpuLoad(outcome: SessionState): boolean {
+  return (
+    outcome.status === 'ready' &&
+    outcome.settings.backend === 'gpu' &&
+    outcome.isMtpEnabled === outcome.model.supportsMtp
+  );
+}
+
 export function createModelSession(
   services: AppServices,
   queue: CallQueue,
   getSettings: () => Settings,
 ): ModelSession {
-  const { engine, fileSystem, clock, device } = services;
-  const loadMarker = createLoadMarker(services.storage);
+  const { engine, fileSystem, storage, clock, device, lifecycle } = services;
   const listeners = new Set<(state: SessionState) => void>();
   let state: SessionState = { status: 'idle' };
   let attempt: LoadAttempt | null = null;
@@ -52,17 +62,19 @@ export function createModelSession(
     }
   }
 
+  async function unloadContext(): Promise<void> {
+    if (hasNativeContext) {
+      hasNativeContext = false;
+      await engine.unload();
+    }
+  }
+
   /** Stops all work on the current model and queues the release of its context. */
   function releaseContext(): Promise<void> {
     attempt?.controller.abort();
     attempt = null;
     queue.abortAll();
-    return queue.enqueue(async () => {
-      if (hasNativeContext) {
-        hasNativeContext = false;
-        await engine.unload();
-      }
-    });
+    return queue.enqueue(unloadContext);
   }
 
   async function loadContext(
@@ -78,28 +90,28 @@ export function createModelSession(
       ? model.files.find(file => file.role === 'drafter')
       : undefined;
     const startMs = clock.getUptimeMs();
-    loadMarker.write({ modelId: model.id, settings });
-    try {
-      const { backend, isMtpEnabled } = await engine.load(
-        {
-          ...settings,
-          weightsPath: fileSystem.getAbsolutePath(model.fileUri),
-          drafterPath: drafter && fileSystem.getAbsolutePath(drafter.path),
-        },
-        progress => updateLoadingState(signal, { progress }),
-      );
-      hasNativeContext = true;
-      return {
-        modelId: model.id,
-        loadedAt: new Date(clock.getTime()).toISOString(),
-        model,
-        settings: { ...settings, backend },
-        isMtpEnabled,
-        loadMs: clock.getUptimeMs() - startMs,
-      };
-    } finally {
-      loadMarker.remove();
-    }
+    const { backend, isMtpEnabled } = await runWithLoadMarker(
+      storage,
+      { modelId: model.id, settings },
+      () =>
+        engine.load(
+          {
+            ...settings,
+            weightsPath: fileSystem.getAbsolutePath(model.fileUri),
+            drafterPath: drafter && fileSystem.getAbsolutePath(drafter.path),
+          },
+          progress => updateLoadingState(signal, { progress }),
+        ),
+    );
+    hasNativeContext = true;
+    return {
+      modelId: model.id,
+      loadedAt: new Date(clock.getTime()).toISOString(),
+      model,
+      settings: { ...settings, backend },
+      isMtpEnabled,
+      loadMs: clock.getUptimeMs() - startMs,
+    };
   }
 
   async function runLoad(
@@ -107,22 +119,32 @@ export function createModelSession(
     requested: RequestedSettings,
     signal: AbortSignal,
   ): Promise<boolean> {
+    await waitForForeground(lifecycle, signal);
     if (signal.aborted) {
       return false;
     }
-    const outcome = await loadContext(model, requested, signal).then(
-      (session): SessionState => ({ status: 'ready', ...session }),
-      (cause): SessionState => ({
-        status: 'failed',
-        model,
-        error: new AppError('modelLoadFailed', toAppError(cause).message, {
-          name: model.name,
-        }),
-      }),
+    const { result: outcome, hasSwitched } = await detectAppSwitch(
+      lifecycle,
+      () =>
+        loadContext(model, requested, signal).then(
+          (session): SessionState => ({ status: 'ready', ...session }),
+          (cause): SessionState => ({
+            status: 'failed',
+            model,
+            error: new AppError('modelLoadFailed', toAppError(cause).message, {
+              name: model.name,
+            }),
+          }),
+        ),
     );
     // Whatever aborted this load has already queued the release of its context.
     if (signal.aborted) {
       return false;
+    }
+    // Metal fails in the background, which says nothing about the model or the GPU.
+    if (hasSwitched && requested.backend === 'gpu' && !isFullGpuLoad(outcome)) {
+      await unloadContext();
+      return runLoad(model, requested, signal);
     }
     setState(outcome);
     return outcome.status === 'ready';

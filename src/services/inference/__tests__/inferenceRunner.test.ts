@@ -177,3 +177,27 @@ test('does not prefill in low-power mode', async () => {
 
   expect(engine.prefills).toEqual([]);
 });
+
+test('does not reload the model for every prefill when each one fails', async () => {
+  const { stores, engine } = await startRuntimeWithModel();
+  engine.failNext('prefill');
+  engine.failNext('prefill');
+
+  stores.skillsConversation
+    .getState()
+    .prefillWhileVisible(new AbortController().signal);
+  await flushPromises();
+
+  expect(engine.loads).toHaveLength(2);
+});
+
+test('prefills again after a generation has followed a failed prefill', async () => {
+  const { context, engine } = await startRuntimeWithModel();
+  engine.failNext('prefill');
+  await context.inference.prefill(createRequest().prompt);
+  await context.inference.generate(createRequest());
+
+  await context.inference.prefill(createRequest().prompt);
+
+  expect(engine.prefills).toHaveLength(2);
+});

@@ -154,3 +154,21 @@ test('releases the model on a memory warning in the background', async () => {
 
   expect(engine.loadedOptions).toBeNull();
 });
+
+test('loads a model although the disk is full', async () => {
+  const { session, services, modelA } = startWithTwoModels();
+  services.storage.isWriteFailing = true;
+
+  expect(await session.load(modelA)).toBe(true);
+});
+
+test('remembers that the process died while it loaded the projector', async () => {
+  const { context, engine, model, restart } = await startRuntimeWithModel();
+  engine.holdNext('loadProjector');
+  void context.inference.preloadProjector();
+  await flushPromises();
+
+  expect(restart().stores.session.getState().interruptedLoad?.modelId).toBe(
+    model.id,
+  );
+});

@@ -126,3 +126,23 @@ test('writes no cache file when storage is low', async () => {
 
   expect(runtime.engine.calls).not.toContain('saveCache');
 });
+
+test("never saves one conversation's tokens in the file of another", async () => {
+  const runtime = await startRuntimeWithModel();
+  const { stores, engine, services } = runtime;
+  const getChat = stores.chatConversation.getState;
+  await createCachedConversation(runtime);
+  getChat().startConversation();
+  const counting = engine.holdNext('countTokens');
+  void getChat().sendMessage('Stopped before it is evaluated');
+  await jest.advanceTimersByTimeAsync(0);
+
+  services.lifecycle.setForeground(false);
+  counting.resolve();
+  services.lifecycle.setForeground(true);
+  await jest.advanceTimersByTimeAsync(CACHE_SAVE_DELAY_MS);
+
+  expect(services.fileSystem.getPaths()).not.toContain(
+    getCachePath(getChat().conversation.id),
+  );
+});
