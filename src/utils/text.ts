@@ -10,6 +10,14 @@ export function encodeUtf8(text: string): Uint8Array {
   return Buffer.from(text, 'utf8');
 }
 
+/** Replaces each lone surrogate with U+FFFD. encodeURIComponent and llama.cpp's JSON parser throw on one. */
+export function replaceLoneSurrogates(text: string): string {
+  return text.replace(
+    /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g,
+    match => (match.length === 2 ? match : '\ufffd'),
+  );
+}
+
 /** Cuts `text` to `maxLength` code points, never inside a surrogate pair, and marks the cut. */
 export function truncateText(text: string, maxLength: number): string {
   const codePoints = Array.from(text.slice(0, 2 * maxLength + 1));

@@ -1,6 +1,6 @@
-import { Buffer } from 'buffer';
+import { replaceLoneSurrogates } from './text';
 
-/** Like encodeURIComponent, which throws on a lone surrogate; the UTF-8 round trip replaces it with U+FFFD. */
+/** Like encodeURIComponent, but never throws. */
 export function encodeUrlComponent(text: string): string {
-  return encodeURIComponent(Buffer.from(text, 'utf8').toString('utf8'));
+  return encodeURIComponent(replaceLoneSurrogates(text));
 }

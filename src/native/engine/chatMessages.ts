@@ -9,6 +9,7 @@ import type {
   ToolDeclaration,
 } from '../../types/engine';
 import { neutralizeControlTokens } from '../../utils/controlTokens';
+import { replaceLoneSurrogates } from '../../utils/text';
 
 /** Stands for the empty name of a malformed call, which templates cannot render. */
 const UNKNOWN_TOOL_NAME = 'unknown';
@@ -25,15 +26,28 @@ function getCallId(messageIndex: number): string {
   return String(messageIndex).padStart(9, '0');
 }
 
+function sanitizeText(text: string): string {
+  return neutralizeControlTokens(replaceLoneSurrogates(text));
+}
+
+/** Control tokens are neutralized last, which covers the keys too. */
+function createSanitizedJson(value: unknown): string {
+  return neutralizeControlTokens(
+    JSON.stringify(value, (_key, member) =>
+      typeof member === 'string' ? replaceLoneSurrogates(member) : member,
+    ),
+  );
+}
+
 function getToolName(name: string): string {
-  return neutralizeControlTokens(name) || UNKNOWN_TOOL_NAME;
+  return sanitizeText(name) || UNKNOWN_TOOL_NAME;
 }
 
 /** Templates need a JSON object. Parsing first also exposes markers written with JSON escapes. */
 function normalizeArguments(argumentsJson: string): string {
   try {
-    const json = JSON.stringify(JSON.parse(argumentsJson));
-    return json.startsWith('{') ? neutralizeControlTokens(json) : '{}';
+    const json = createSanitizedJson(JSON.parse(argumentsJson));
+    return json.startsWith('{') ? json : '{}';
   } catch {
     return '{}';
   }
@@ -66,7 +80,7 @@ export function createChatMessages(
   return messages.map((message, index): ChatMessage => {
     const { role } = message;
     const content =
-      neutralizeControlTokens(message.text) +
+      sanitizeText(message.text) +
       (index === messages.length - 1 ? endMarker : '');
     switch (role) {
       case 'system':
@@ -79,7 +93,7 @@ export function createChatMessages(
           role,
           content,
           reasoning_content:
-            message.reasoning && neutralizeControlTokens(message.reasoning),
+            message.reasoning && sanitizeText(message.reasoning),
           tool_calls: message.toolCall && [
             createToolCall(message.toolCall, getCallId(index)),
           ],
@@ -99,9 +113,7 @@ export function createChatTools(tools: ToolDeclaration[]): object[] {
   return tools.map(({ name, description, parameters }) => ({
     type: 'function',
     function: JSON.parse(
-      neutralizeControlTokens(
-        JSON.stringify({ name, description, parameters }),
-      ),
+      createSanitizedJson({ name, description, parameters }),
     ),
   }));
 }

@@ -1,11 +1,12 @@
 import type { DeviceInformation } from '../../types/platform';
+import { encodeUrlComponent } from '../../utils/urlComponent';
 
 export function createMapUrl(
   query: string,
   platform: DeviceInformation['platform'],
 ): string {
   // In a geo: URI, unescaped parentheses mark a label instead of search text.
-  const encodedQuery = encodeURIComponent(query.trim())
+  const encodedQuery = encodeUrlComponent(query.trim())
     .replaceAll('(', '%28')
     .replaceAll(')', '%29');
   return platform === 'ios'

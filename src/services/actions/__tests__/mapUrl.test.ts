@@ -24,3 +24,9 @@ test('keeps any query inside the q parameter', () => {
     { seed: 1 },
   );
 });
+
+test('replaces a lone surrogate', () => {
+  expect(createMapUrl('Bar \ud83d', 'android')).toBe(
+    'geo:0,0?q=Bar%20%EF%BF%BD',
+  );
+});
