@@ -1,5 +1,6 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const path = require('node:path');
+const babelConfig = require('./babel.config');
 
 /** Generated files, among them a C++ build tree, that Metro must not crawl or watch. */
 const BLOCKED_DIRECTORIES = ['.cache', 'output'];
@@ -10,6 +11,8 @@ function createDirectoryPattern(directory) {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro's cache key omits the Babel configuration.
+  cacheVersion: JSON.stringify(babelConfig),
   resolver: { blockList: BLOCKED_DIRECTORIES.map(createDirectoryPattern) },
   transformer: {
     // A module that is imported by name is evaluated at its first use, not at launch.
