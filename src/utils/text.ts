@@ -32,8 +32,10 @@ export function truncateText(text: string, maxLength: number): string {
 
 /** Folds letter case and accents, so that a search for "cafe" finds "Café". */
 export function normalizeForSearch(text: string): string {
+  // NFC joins Hangul and kana again, so that a match index stays valid in `text`.
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
     .toLowerCase();
 }
