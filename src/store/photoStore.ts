@@ -30,6 +30,7 @@ export function createPhotoStore(
 ): StoreApi<PhotoState> {
   const { fileSystem, permissions, pickers } = services;
   const { showError } = notices.getState();
+  let isPicking = false;
 
   return createStore<PhotoState>((set, get) => {
     /** Returns the normalized copy of what `writeOriginal` wrote. The original, with its location data, is deleted. */
@@ -102,6 +103,10 @@ export function createPhotoStore(
       },
 
       async pickPhoto() {
+        if (isPicking) {
+          return;
+        }
+        isPicking = true;
         try {
           const isAllowed = (await permissions.request('photos')) === 'granted';
           set({ obstacle: isAllowed ? null : 'photosDenied' });
@@ -114,6 +119,8 @@ export function createPhotoStore(
           }
         } catch (cause) {
           showError(toAppError(cause, 'unreadablePhoto'));
+        } finally {
+          isPicking = false;
         }
       },
     };
