@@ -20,8 +20,8 @@ export interface DownloadManager {
   pauseDownload(modelId: string): Promise<void>;
   /** Removes the download's files. The record changes at once. */
   cancelDownload(modelId: string): Promise<void>;
-  /** Removes the record at once, then every file of the model. */
-  removeModel(modelId: string): Promise<void>;
+  /** Removes the record at once, and every file of the model after `engineRelease`. */
+  removeModel(modelId: string, engineRelease?: Promise<void>): Promise<void>;
 }
 
 export function createDownloadManager(
@@ -102,8 +102,12 @@ export function createDownloadManager(
     }
   }
 
-  function removeUnlistedFiles(modelId: string): Promise<void> {
+  function removeUnlistedFiles(
+    modelId: string,
+    engineRelease?: Promise<void>,
+  ): Promise<void> {
     return runExclusively(async () => {
+      await engineRelease;
       await queue.waitForStop(modelId);
       await removeModelFiles(fileSystem, modelId, records.get(modelId)?.files);
     });
@@ -130,9 +134,9 @@ export function createDownloadManager(
       }
       await removeUnlistedFiles(modelId);
     },
-    async removeModel(modelId) {
+    async removeModel(modelId, engineRelease) {
       records.remove(modelId);
-      await removeUnlistedFiles(modelId);
+      await removeUnlistedFiles(modelId, engineRelease);
     },
   };
 }

@@ -74,11 +74,13 @@ export function createDownloadSlice(
 
   async function removeModel(modelId: string): Promise<void> {
     const session = modelSession.getState();
-    if (session.status !== 'idle' && session.model.id === modelId) {
-      await modelSession.unload();
-    }
+    const isInUse = session.status !== 'idle' && session.model.id === modelId;
+    // The model's files go first: on a full disk, the writes below need their space.
+    await downloads.removeModel(
+      modelId,
+      isInUse ? modelSession.unload() : undefined,
+    );
     await promptCache.removeModel(modelId);
-    await downloads.removeModel(modelId);
     settings.getState().setEngineOverrides(modelId, null);
     settings.getState().setModelParams(modelId, null);
   }

@@ -22,6 +22,7 @@ export function createImportSlice(
   const { services, translator, keepAwake } = context;
   const { showError, showNotice } = context.notices.getState();
   const importContext = { ...context, records };
+  let isPicking = false;
 
   function getDraft(): ImportDraft | null {
     return getState().modelImport?.draft ?? null;
@@ -47,7 +48,13 @@ export function createImportSlice(
     stage: (file: ExternalFile) => Promise<Staged>,
     createDraft: (stagedFile: Staged) => ImportDraft,
   ): Promise<void> {
-    const file = await services.pickers.pickModelFile();
+    if (isPicking) {
+      return;
+    }
+    isPicking = true;
+    const file = await services.pickers.pickModelFile().finally(() => {
+      isPicking = false;
+    });
     if (file === null) {
       return;
     }

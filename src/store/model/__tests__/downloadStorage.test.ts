@@ -14,6 +14,7 @@ import {
   createTestServices,
   installModel,
 } from '../../../../test/helpers/testServices';
+import { CACHE_SAVE_DELAY_MS } from '../../../services/inference/inferenceRunner';
 
 const MODEL_ID = 'qwen-3-0.6b';
 const SIZE_BYTES = getGeneratedModel(MODEL_ID).entry.sizeBytes;
@@ -175,6 +176,27 @@ describe('deleting a model', () => {
     await flushPromises();
 
     expect(services.fileSystem.getPaths()).toEqual([WEIGHTS_PATH]);
+  });
+
+  test('cannot be selected again while the engine releases it', async () => {
+    const runtime = await startRuntimeWithModel();
+    runtime.engine.holdNext('unload');
+
+    runtime.stores.models.getState().deleteModel(runtime.model.id);
+    await flushPromises();
+
+    expect(getModel(runtime, runtime.model.id).state).toBe('absent');
+  });
+
+  test('frees its files although no record can be written', async () => {
+    const { stores, services, model } = await startRuntimeWithModel();
+    await stores.chatConversation.getState().sendMessage('Hello');
+    await jest.advanceTimersByTimeAsync(CACHE_SAVE_DELAY_MS);
+    services.storage.isWriteFailing = true;
+
+    await stores.models.getState().deleteModel(model.id);
+
+    expect(services.fileSystem.getPaths()).toEqual([]);
   });
 
   test('leaves another loaded model in memory', async () => {

@@ -183,3 +183,13 @@ test('a record that cannot be saved leaves no model and no file', async () => {
   expect(getImportedModel(runtime)).toBeUndefined();
   expect(runtime.services.fileSystem.getPaths()).toEqual([]);
 });
+
+test('opens the file chooser once on a double tap', async () => {
+  const { stores, services } = startRuntime();
+  const pickModelFile = jest.spyOn(services.pickers, 'pickModelFile');
+  const { pickImportWeights } = stores.models.getState();
+
+  await Promise.all([pickImportWeights(), pickImportWeights()]);
+
+  expect(pickModelFile).toHaveBeenCalledTimes(1);
+});
