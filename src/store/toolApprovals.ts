@@ -1,5 +1,7 @@
-import type { StoreApi } from 'zustand/vanilla';
-import { isConfirmable } from '../services/actions/actionConfirmation';
+import {
+  isConfirmable,
+  type ActionConfirmation,
+} from '../services/actions/actionConfirmation';
 import type { ToolApproval } from '../types/toolPayload';
 import type { ToolCallContext } from '../types/tools';
 import { subscribeToAbort } from '../utils/abort';
@@ -27,11 +29,10 @@ function isAnswered(approval: ToolApproval): boolean {
     : !isConfirmable(approval.request);
 }
 
-export function createToolApprovals(
-  store: Pick<StoreApi<ApprovalState>, 'getState'> & {
-    setState(state: ApprovalState): void;
-  },
-): ToolApprovals {
+export function createToolApprovals(store: {
+  getState(): ApprovalState & Pick<ActionConfirmation, 'waitForAction'>;
+  setState(state: ApprovalState): void;
+}): ToolApprovals {
   const resolvers = new Map<string, (approval: ToolApproval) => void>();
 
   function setApproval(messageId: string, approval: ToolApproval | null): void {
@@ -53,7 +54,15 @@ export function createToolApprovals(
       const answer = await new Promise<ToolApproval | null>(resolve => {
         resolvers.set(messageId, resolve);
         setApproval(messageId, approval);
-        unsubscribe = subscribeToAbort(signal, () => resolve(null));
+        // A confirmed action cannot be stopped, so its outcome still answers the call.
+        unsubscribe = subscribeToAbort(
+          signal,
+          () =>
+            void store
+              .getState()
+              .waitForAction(messageId)
+              .then(() => resolve(null)),
+        );
       });
       unsubscribe();
       resolvers.delete(messageId);

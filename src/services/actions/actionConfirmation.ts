@@ -15,6 +15,8 @@ export interface ActionConfirmation {
    */
   confirmAction(requestId: string, action: DeviceAction): Promise<void>;
   cancelAction(requestId: string): void;
+  /** Resolves when the request's outcome has been written, or at once when it is not running. */
+  waitForAction(requestId: string): Promise<void>;
 }
 
 /** True until the request has ended; the user can retry after a refusal that they can remedy. */
@@ -29,13 +31,25 @@ export function createActionConfirmation(
   repository: ActionRequestRepository,
 ): ActionConfirmation {
   // In memory only, so that a request whose process died can be confirmed again.
-  const runningIds = new Set<string>();
+  const runningActions = new Map<string, Promise<void>>();
 
   function readOpenRequest(requestId: string): ActionRequest | undefined {
     const request = repository.read(requestId);
-    return request && isConfirmable(request) && !runningIds.has(requestId)
+    return request && isConfirmable(request) && !runningActions.has(requestId)
       ? request
       : undefined;
+  }
+
+  async function runAction(
+    requestId: string,
+    action: DeviceAction,
+  ): Promise<void> {
+    environment.services.haptics.trigger('light');
+    const status = await runDeviceAction(action, environment).catch(
+      () => 'failed' as const,
+    );
+    runningActions.delete(requestId);
+    repository.write(requestId, { action, status });
   }
 
   return {
@@ -43,14 +57,13 @@ export function createActionConfirmation(
       if (readOpenRequest(requestId) === undefined || !isActionValid(action)) {
         return;
       }
-      runningIds.add(requestId);
-      environment.services.haptics.trigger('light');
-      const status = await runDeviceAction(action, environment).catch(
-        () => 'failed' as const,
-      );
-      runningIds.delete(requestId);
-      repository.write(requestId, { action, status });
+      const completion = runAction(requestId, action);
+      runningActions.set(requestId, completion);
+      await completion;
     },
+
+    waitForAction: async requestId => runningActions.get(requestId),
+
     cancelAction(requestId) {
       const request = readOpenRequest(requestId);
       if (request !== undefined) {
