@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInputProps } from 'react-native';
 import {
   findFieldErrors,
   type ActionTextField,
@@ -10,12 +10,7 @@ import type { DeviceAction } from '../../types/deviceAction';
 import { SETTINGS_PAGES } from '../../types/deviceControls';
 import { Chip } from '../shared/Chip';
 import { TextField } from '../shared/TextField';
-
-const TIME_INPUT_PROPS: TextInputProps = {
-  autoCorrect: false,
-  // Android has no numeric keypad with a colon, a hyphen and a space.
-  keyboardType: Platform.select({ ios: 'numbers-and-punctuation' }),
-};
+import { EventTimeFields } from './EventTimeFields';
 
 interface ActionFieldsProps {
   action: DeviceAction;
@@ -33,7 +28,7 @@ export function ActionFields({
   function renderField(
     field: ActionTextField,
     value: string,
-    inputProps?: TextInputProps & { hint?: string },
+    inputProps?: TextInputProps,
   ): ReactElement {
     const error = errors[field];
     return (
@@ -67,7 +62,11 @@ export function ActionFields({
   switch (action.kind) {
     case 'flashlight':
       return (
-        <View role="radiogroup" style={styles.choices}>
+        <View
+          role="radiogroup"
+          aria-label={t('fields.flashlight')}
+          style={styles.choices}
+        >
           {renderChoice(t('flashlight.on'), action.isOn, {
             ...action,
             isOn: true,
@@ -80,7 +79,11 @@ export function ActionFields({
       );
     case 'settings':
       return (
-        <View role="radiogroup" style={styles.choices}>
+        <View
+          role="radiogroup"
+          aria-label={t('fields.page')}
+          style={styles.choices}
+        >
           {SETTINGS_PAGES.map(page =>
             renderChoice(t(`pages.${page}`), page === action.page, {
               ...action,
@@ -107,15 +110,7 @@ export function ActionFields({
       return (
         <>
           {renderField('title', action.title)}
-          {renderField('start', action.start, {
-            ...TIME_INPUT_PROPS,
-            placeholder: t('card.timePlaceholder'),
-            hint: t('card.timeHint'),
-          })}
-          {renderField('end', action.end, {
-            ...TIME_INPUT_PROPS,
-            placeholder: t('card.endPlaceholder'),
-          })}
+          <EventTimeFields action={action} onChange={onChange} />
         </>
       );
   }

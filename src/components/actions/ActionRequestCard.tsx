@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { isConfirmable } from '../../services/actions/actionConfirmation';
 import { CommandResultRow } from '../commands/CommandResultRow';
 import { AppText } from '../shared/AppText';
@@ -23,12 +24,20 @@ export function ActionRequestCard({
   const { t } = useTranslation('actions');
   const { action, status } = cardProps.request;
   const details = useActionDetails(action);
+  const actionKey = getActionKey(action);
+  const isDone = status === 'done';
+  const title = t(`kinds.${actionKey}.${isDone ? 'done' : 'title'}`);
+  // A request that can be confirmed again explains itself in a notice.
+  const resultTexts: Partial<Record<typeof status, string>> = {
+    done: title,
+    cancelled: t('status.cancelled'),
+    unavailable: t('explanations.unavailable'),
+  };
+  useAnnouncement(resultTexts[status] ?? null);
   if (isConfirmable(cardProps.request)) {
     return <OpenActionCard {...cardProps} />;
   }
 
-  const actionKey = getActionKey(action);
-  const isDone = status === 'done';
   const isLit = isDone && actionKey === 'flashlightOn';
   const summary =
     action.kind === 'flashlight'
@@ -47,7 +56,7 @@ export function ActionRequestCard({
             isFilled={isLit}
           />
         }
-        title={t(`kinds.${actionKey}.${isDone ? 'done' : 'title'}`)}
+        title={title}
         trailing={
           <StatusPill
             accent={STATUS_ACCENTS[status]}
@@ -67,7 +76,7 @@ export function ActionRequestCard({
         )}
       </CommandResultRow>
       {status === 'unavailable' && (
-        <AppText role="alert">{t('explanations.unavailable')}</AppText>
+        <AppText>{t('explanations.unavailable')}</AppText>
       )}
     </Panel>
   );

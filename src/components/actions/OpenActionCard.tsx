@@ -66,7 +66,11 @@ export function OpenActionCard({
         <PermissionPanel permission="calendar" />
       )}
       {status === 'offline' && (
-        <NoticePanel kind="warning" message={t('explanations.offline')} />
+        <NoticePanel
+          kind="warning"
+          title={t('explanations.offline')}
+          message={t('explanations.offlineMessage')}
+        />
       )}
       {status === 'failed' && (
         <NoticePanel kind="error" message={t('explanations.failed')} />

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
-import { useBreakpoint } from '../../theme/useBreakpoint';
 import { AppText } from '../shared/AppText';
 
 interface CommandResultRowProps {
@@ -11,7 +10,7 @@ interface CommandResultRowProps {
   title: string;
   /** Below the title. */
   children?: ReactNode;
-  /** At the right end, or below the text when large text needs the width. */
+  /** A status beside the title, or below a title that needs the width. */
   trailing?: ReactNode;
 }
 
@@ -22,25 +21,22 @@ export function CommandResultRow({
   children,
   trailing,
 }: CommandResultRowProps): ReactElement {
-  const { isNarrow } = useBreakpoint();
   return (
-    <View style={styles.row}>
+    <View accessible style={styles.row}>
       {leading}
-      <View style={[styles.content, isNarrow && styles.stacked]}>
-        <View
-          accessible
-          aria-live="polite"
-          style={[styles.text, !isNarrow && styles.fill]}
-        >
-          {overline !== undefined && (
-            <AppText variant="overline" tone="actions">
-              {overline}
-            </AppText>
-          )}
-          <AppText variant="title">{title}</AppText>
-          {children}
+      <View style={styles.content}>
+        <View style={styles.titleRow}>
+          <View style={styles.title}>
+            {overline !== undefined && (
+              <AppText variant="overline" tone="actions">
+                {overline}
+              </AppText>
+            )}
+            <AppText variant="title">{title}</AppText>
+          </View>
+          {trailing}
         </View>
-        {trailing && <View>{trailing}</View>}
+        {children}
       </View>
     </View>
   );
@@ -48,13 +44,14 @@ export function CommandResultRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  content: {
-    flex: 1,
+  content: { flex: 1, gap: 2 },
+  titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
-  text: { gap: 2, maxWidth: '100%' },
-  fill: { flex: 1 },
+  title: { flexShrink: 1, gap: 2 },
 });

@@ -1,8 +1,9 @@
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorText } from '../../hooks/useErrorText';
 import type { CommandEntry } from '../../store/commandLog';
 import { SPACING } from '../../theme/tokens';
@@ -51,14 +52,7 @@ export function CommandTurn<Result>({
   }
 
   const description = describeOutcome();
-  // An outcome that was there when the screen opened is not announced.
-  const announcedRef = useRef(description);
-  useEffect(() => {
-    if (announcedRef.current !== description) {
-      announcedRef.current = description;
-      AccessibilityInfo.announceForAccessibility(description);
-    }
-  }, [description]);
+  useAnnouncement(description);
 
   function renderOutcome(): ReactNode {
     switch (outcome.status) {
@@ -76,6 +70,7 @@ export function CommandTurn<Result>({
       case 'stopped':
         return (
           <NoticePanel
+            isAnnounced={false}
             icon={CircleStop}
             message={description}
             actions={retryActions}
@@ -84,6 +79,7 @@ export function CommandTurn<Result>({
       case 'failed':
         return (
           <NoticePanel
+            isAnnounced={false}
             kind="error"
             message={description}
             actions={retryActions}
@@ -93,6 +89,7 @@ export function CommandTurn<Result>({
       case 'invalidOutput':
         return (
           <NoticePanel
+            isAnnounced={false}
             kind="warning"
             icon={Lightbulb}
             title={description}

@@ -27,11 +27,18 @@ test('Mobile Actions that need the user', async ({ page }) => {
 
   await getButton(page, 'Clear commands').click();
   await sendCommand(page, 'Dinner with Ana');
+  await getButton(page, 'Add details').click();
+  await captureState(page, 'actions-edit-without-time');
+  await getButton(page, 'Done').click();
   await sendCommand(
     page,
     'Email sam@example.com that I am running ten minutes late, so please start without me',
   );
   await captureState(page, 'actions-missing-time');
+
+  await getButton(page, 'Edit details').click();
+  await captureState(page, 'actions-edit-email');
+  await getButton(page, 'Done').click();
 
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Find coffee').click();

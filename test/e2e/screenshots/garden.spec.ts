@@ -6,6 +6,12 @@ import { sendCommand } from '../helpers/sendCommand';
 const PLANTS = [...PLANT_SPECIES, 'orchid'];
 /** Longer than the effects of one move. */
 const MOVE_MS = 1200;
+const FRAME_INTERVAL_MS = 140;
+const MOVE_COMMANDS = {
+  plant: 'Plant daisies in 8 and 9',
+  water: 'Water the middle row',
+  harvest: 'Harvest the top row',
+};
 
 test('a new garden', async ({ page }) => {
   await launchApp(page, ['library']);
@@ -34,23 +40,25 @@ test('a garden in play', async ({ page }) => {
   await captureState(page, 'garden-reset');
 });
 
-test('the effects of each move', async ({ page }) => {
-  await launchApp(page, ['history']);
-  await openTask(page, 'Tiny Garden');
-  const commands = {
-    plant: 'Plant daisies in 8 and 9',
-    water: 'Water the middle row',
-    harvest: 'Harvest the top row',
-  };
-  for (const [kind, command] of Object.entries(commands)) {
-    await page.waitForTimeout(MOVE_MS);
-    await sendCommand(page, command);
-    await page.waitForTimeout(MOVE_MS / 4);
-    await page.screenshot({
-      path: `output/screenshots/garden-effect-${kind}.png`,
-    });
-  }
-});
+for (const reducedMotion of ['no-preference', 'reduce'] as const) {
+  test(`frames of each move, motion: ${reducedMotion}`, async ({ page }) => {
+    await page.emulateMedia({ reducedMotion });
+    await page.clock.install();
+    await launchApp(page, ['history']);
+    await openTask(page, 'Tiny Garden');
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+    for (const [kind, command] of Object.entries(MOVE_COMMANDS)) {
+      await sendCommand(page, command);
+      for (const frameIndex of [0, 1, 2, 3, 4]) {
+        await page.clock.runFor(FRAME_INTERVAL_MS);
+        await page.screenshot({
+          path: `output/screenshots/garden-frames-${reducedMotion}-${kind}-${frameIndex}.png`,
+        });
+      }
+      await page.clock.runFor(MOVE_MS);
+    }
+  });
+}
 
 test('every plant at every stage', async ({ page }) => {
   await launchApp(page, ['library']);
