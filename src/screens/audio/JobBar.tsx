@@ -62,8 +62,8 @@ export function JobBar({
         icon={Square}
         isIconFilled
         variant="filled"
-        accent="audio"
-        size={44}
+        accent="error"
+        size={40}
         label={t('common:stop')}
         onPress={stopTranscription}
       />

@@ -1,14 +1,14 @@
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/shared/AppText';
 import { Panel } from '../../components/shared/Panel';
-import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useDateText } from '../../hooks/useDateText';
 import { formatDuration } from '../../services/audio/formatDuration';
 import { SPACING } from '../../theme/tokens';
 import type { Transcript } from '../../types/transcript';
-import { formatDay, formatLength } from './describeTranscript';
+import { formatLength } from './describeTranscript';
 import { PlayButton } from './PlayButton';
 import { Waveform } from './Waveform';
 
@@ -18,8 +18,8 @@ export function PlayerPanel({
   transcript: Transcript;
 }): ReactElement {
   const { t } = useTranslation('audio');
-  const { clock } = useServices();
   const { id, fileName, createdAt, durationSec, waveform } = transcript;
+  const { dayAndTime } = useDateText(createdAt);
   const positionSec = useAppStore('transcripts', ({ playback }) =>
     playback?.transcriptId === id ? playback.positionSec : null,
   );
@@ -36,7 +36,7 @@ export function PlayerPanel({
             {fileName ?? t('transcript.recording')}
           </AppText>
           <AppText variant="mono" tone="muted">
-            {`${time} · ${formatDay(createdAt, clock.getTime(), t)} ${format(createdAt, 'HH:mm')}`}
+            {`${time} · ${dayAndTime}`}
           </AppText>
         </View>
       </View>

@@ -6,13 +6,13 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { ScreenScroll } from '../../components/layout/ScreenScroll';
 import { AppText } from '../../components/shared/AppText';
 import { Button } from '../../components/shared/Button';
-import { EmptyState } from '../../components/shared/EmptyState';
+import { ListRow } from '../../components/shared/ListRow';
+import { Panel } from '../../components/shared/Panel';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { useAppStore } from '../../hooks/useAppContext';
 import { MAX_FILE_MINUTES } from '../../services/audio/decodeAudioFile';
 import { isScribeBusy } from '../../store/transcript/transcriptState';
 import { SPACING } from '../../theme/tokens';
-import { useBreakpoint } from '../../theme/useBreakpoint';
 import { CaptureNotice } from './CaptureNotice';
 import { ModeSelector } from './ModeSelector';
 import { RecorderPanel } from './RecorderPanel';
@@ -39,7 +39,6 @@ export function RecorderPane({
     'transcripts',
     ({ capture }) => capture.status,
   );
-  const { isWide } = useBreakpoint();
   const scrollRef = useRef<ScrollView>(null);
 
   // One more than is shown tells whether "See all" leads to anything.
@@ -74,29 +73,28 @@ export function RecorderPane({
           </AppText>
         </View>
       )}
-      {transcripts.length === 0 && !isWide && !hasNotice && (
-        <EmptyState
-          variant="inline"
-          icon={AudioLines}
-          accent="audio"
-          title={t('list.emptyTitle')}
-          message={t('list.emptyMessage')}
-        />
-      )}
-      {transcripts.length > 0 && (
-        <SectionHeading
-          title={t('list.earlier')}
-          trailing={
-            transcripts.length > RECENT_COUNT && (
-              <Button
-                variant="text"
-                accent="audio"
-                label={t('list.seeAll')}
-                onPress={onSeeAllPress}
-              />
-            )
-          }
-        />
+      <SectionHeading
+        title={t('list.earlier')}
+        trailing={
+          transcripts.length > RECENT_COUNT && (
+            <Button
+              variant="text"
+              accent="audio"
+              label={t('list.seeAll')}
+              onPress={onSeeAllPress}
+            />
+          )
+        }
+      />
+      {transcripts.length === 0 && (
+        <Panel>
+          <ListRow
+            icon={AudioLines}
+            accent="audio"
+            title={t('list.emptyTitle')}
+            description={t('list.emptyMessage')}
+          />
+        </Panel>
       )}
       {transcripts.slice(0, RECENT_COUNT).map(transcript => (
         <TranscriptCard key={transcript.id} transcript={transcript} />

@@ -6,7 +6,8 @@ import { CopyButton } from '../../components/shared/CopyButton';
 import { Panel } from '../../components/shared/Panel';
 import { ScalePressable } from '../../components/shared/ScalePressable';
 import { StatusPill } from '../../components/shared/StatusPill';
-import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useDateText } from '../../hooks/useDateText';
 import { getTranscriptStatus } from '../../services/audio/transcriptText';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { useBreakpoint } from '../../theme/useBreakpoint';
@@ -30,7 +31,7 @@ export function TranscriptCard({
   onOpen,
 }: TranscriptCardProps): ReactElement {
   const { t } = useTranslation('audio');
-  const { clock } = useServices();
+  const { day } = useDateText(transcript.createdAt);
   const { isNarrow } = useBreakpoint();
   const { openTranscript } = useScribeActions();
   const { id, text, mode, fileName } = transcript;
@@ -43,7 +44,7 @@ export function TranscriptCard({
     ({ job }) => job?.transcriptId === id,
   );
   const status = getTranscriptStatus(transcript);
-  const details = describeTranscript(transcript, clock.getTime(), t);
+  const details = describeTranscript(transcript, day, t);
   const placeholder =
     status === 'complete'
       ? t('transcript.noSpeech')

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WAVEFORM_BAR_COUNT } from '../../services/audio/levels';
+import { RADII } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
-const BAR_WIDTH = 3;
+const MIN_BAR_HEIGHT = 3;
+/** The share of the width that the bars cover together. */
+const BAR_FILL_PERCENT = 50;
 const BAR_INDEXES = Array.from(
   { length: WAVEFORM_BAR_COUNT },
   (_, index) => index,
@@ -36,7 +39,7 @@ export function Waveform({
           style={[
             styles.bar,
             {
-              height: Math.max(BAR_WIDTH, (bars[index] ?? 0) * height),
+              height: Math.max(MIN_BAR_HEIGHT, (bars[index] ?? 0) * height),
               backgroundColor:
                 index < activeCount ? accents.audio.fill : colors.strongBorder,
             },
@@ -53,7 +56,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 1,
   },
-  bar: { width: BAR_WIDTH, flexShrink: 1, borderRadius: BAR_WIDTH },
+  bar: {
+    width: `${BAR_FILL_PERCENT / WAVEFORM_BAR_COUNT}%`,
+    borderRadius: RADII.full,
+  },
 });

@@ -10,11 +10,13 @@ import { IconButton } from '../../components/shared/IconButton';
 import { NoticePanel } from '../../components/shared/NoticePanel';
 import { Panel } from '../../components/shared/Panel';
 import { StatusPill } from '../../components/shared/StatusPill';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useLoadedModel } from '../../hooks/useLoadedModel';
 import { SPACING } from '../../theme/tokens';
 import type { PromptRun } from '../../types/promptRun';
+import { joinFigures } from '../../utils/joinFigures';
 import { formatParams, formatSpeed, formatTemplate } from './runLabels';
 import { RunMenu } from './RunMenu';
 
@@ -47,7 +49,7 @@ function RunFooter({ run }: { run: PromptRun }): ReactElement {
   return (
     <View style={[styles.row, styles.footer]}>
       <AppText variant="mono" tone="muted" style={styles.shrinking}>
-        {formatSpeed(run, t).join(' · ')}
+        {joinFigures(formatSpeed(run, t))}
       </AppText>
       <View style={styles.actions}>
         {run.output !== '' && (
@@ -75,6 +77,18 @@ export const RunCard = memo(function RunCard({
   const getErrorText = useErrorText();
   const isStreaming = run.status === 'streaming';
   const name = t('runName', { number: run.number });
+
+  function describeOutcome(): string {
+    if (run.error) {
+      return getErrorText(run.error);
+    }
+    if (run.status === 'stopped') {
+      return t('stopped');
+    }
+    return t(run.isTruncated ? 'truncated' : 'finished', { name });
+  }
+
+  useAnnouncement(isStreaming ? null : describeOutcome());
   return (
     <Panel role="article" aria-label={name} aria-busy={isStreaming}>
       <View style={styles.row}>
@@ -85,15 +99,23 @@ export const RunCard = memo(function RunCard({
         </AppText>
       </View>
       <AppText variant="mono" tone="muted">
-        {formatParams(run, t).join(' · ')}
+        {joinFigures(formatParams(run, t))}
       </AppText>
       <Divider />
       <RunOutput run={run} />
       {run.isTruncated && (
-        <NoticePanel kind="warning" message={t('truncated')} />
+        <NoticePanel
+          kind="warning"
+          isAnnounced={false}
+          message={t('truncated')}
+        />
       )}
       {run.error && (
-        <NoticePanel kind="error" message={getErrorText(run.error)} />
+        <NoticePanel
+          kind="error"
+          isAnnounced={false}
+          message={getErrorText(run.error)}
+        />
       )}
       {!isStreaming && <RunFooter run={run} />}
     </Panel>

@@ -15,7 +15,7 @@ import type { Model } from '../../types/model';
 
 export function RunControls({ model }: { model: Model }): ReactElement {
   const { t } = useTranslation(['promptLab', 'common']);
-  const { isNarrow } = useBreakpoint();
+  const { isNarrow, isWide } = useBreakpoint();
   const { haptics } = useServices();
   const params = useAppStore('promptLab', state => state.draft.params);
   const hasInput = useAppStore(
@@ -29,6 +29,8 @@ export function RunControls({ model }: { model: Model }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const recommendedParams = getRecommendedParams(model);
   const ParamsButton = isNarrow ? IconButton : Button;
+
+  const mainButtonStyle = isWide ? styles.wideButton : styles.mainButton;
 
   const startRun = (): void => {
     Keyboard.dismiss();
@@ -50,7 +52,7 @@ export function RunControls({ model }: { model: Model }): ReactElement {
           icon={Square}
           label={t('common:stop')}
           onPress={stopRun}
-          style={styles.mainButton}
+          style={mainButtonStyle}
         />
       ) : (
         <Button
@@ -58,7 +60,7 @@ export function RunControls({ model }: { model: Model }): ReactElement {
           label={t('run')}
           isDisabled={!hasInput}
           onPress={startRun}
-          style={styles.mainButton}
+          style={mainButtonStyle}
         />
       )}
       <GenerationParamsSheet
@@ -78,4 +80,5 @@ export function RunControls({ model }: { model: Model }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   mainButton: { flex: 1 },
+  wideButton: { minWidth: 260, marginLeft: 'auto' },
 });

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
@@ -8,6 +7,8 @@ import { AppText } from '../../components/shared/AppText';
 import { Panel } from '../../components/shared/Panel';
 import { ScalePressable } from '../../components/shared/ScalePressable';
 import { Icon } from '../../components/visual/Icon';
+import { useAppStore } from '../../hooks/useAppContext';
+import { useDateText } from '../../hooks/useDateText';
 import { SPACING } from '../../theme/tokens';
 import type { PromptRun } from '../../types/promptRun';
 import { truncateText } from '../../utils/text';
@@ -28,25 +29,31 @@ export function RunListItem({
   onPress,
 }: RunListItemProps): ReactElement {
   const { t } = useTranslation('promptLab');
+  const { dayAndTime } = useDateText(run.createdAt);
+  const isShown = useAppStore('promptLab', state =>
+    state.shownRunIds.includes(run.id),
+  );
   const template = formatTemplate(run, t);
   const input = truncateText(run.input.trim(), PREVIEW_LENGTH).replace(
     /\s+/g,
     ' ',
   );
-  const details = [
-    formatParams(run, t)[0],
-    run.modelName,
-    format(run.createdAt, 'd MMM HH:mm'),
-  ].join(' · ');
+  const details = [formatParams(run, t)[0], run.modelName, dayAndTime].join(
+    ' · ',
+  );
   return (
     <ScalePressable
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
+      aria-selected={isChecked === undefined && isShown}
       aria-label={t('history.rowName', { number: run.number, template, input })}
       accessibilityHint={details}
       onPress={() => onPress()}
     >
-      <Panel accent={isChecked ? 'promptLab' : undefined} style={styles.row}>
+      <Panel
+        accent={(isChecked ?? isShown) ? 'promptLab' : undefined}
+        style={styles.row}
+      >
         {isChecked !== undefined && (
           <Icon
             icon={isChecked ? CircleCheck : Circle}

@@ -7,8 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/shared/AppText';
 import { Button } from '../../components/shared/Button';
+import { EmptyState } from '../../components/shared/EmptyState';
 import { ExampleList } from '../../components/shared/ExampleList';
 import { SectionHeading } from '../../components/shared/SectionHeading';
+import { TASK_VISUALS } from '../../components/visual/taskVisuals';
 import { useAppStore } from '../../hooks/useAppContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { PROMPT_TEMPLATES } from '../../types/promptRun';
@@ -62,8 +64,7 @@ function FirstRunHint(): ReactElement {
     state => state.draft.input.trim() !== '',
   );
   const updateDraft = useAppStore('promptLab', state => state.updateDraft);
-  // The example would replace what the user typed.
-  const examples = (hasInput ? [] : PROMPT_TEMPLATES).map(template => ({
+  const examples = PROMPT_TEMPLATES.map(template => ({
     template,
     text: t(`templates.${template}.exampleTitle`),
     icon: EXAMPLE_ICONS[template],
@@ -72,8 +73,19 @@ function FirstRunHint(): ReactElement {
     const { template } = examples.find(example => example.text === text)!;
     updateDraft({ template, input: t(`templates.${template}.example`) });
   };
+  // An example would replace what the user typed.
+  if (hasInput) {
+    return (
+      <EmptyState
+        {...TASK_VISUALS.promptLab}
+        variant="inline"
+        title={t('start.readyTitle')}
+        message={t('start.message')}
+      />
+    );
+  }
   return (
-    <ResultSection title={t(hasInput ? 'output' : 'start.title')}>
+    <ResultSection title={t('start.title')}>
       <AppText tone="muted">{t('start.message')}</AppText>
       <ExampleList
         accent="promptLab"

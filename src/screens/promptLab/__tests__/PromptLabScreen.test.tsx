@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { savePromptRun } from '../../../../dev/samples/promptLab';
 import { enterText, pressButton } from '../../../../test/helpers/chatActions';
 import {
@@ -227,4 +228,16 @@ test('a saved run opens after its model was deleted', async () => {
   await pressButton(user, /^Run 1,/);
 
   expect(screen.getByText('Still here')).toBeOnTheScreen();
+});
+
+test('announces a run once, when it ends', async () => {
+  const app = await renderLab();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  const reply = await startStreamingRun(app);
+
+  await actAndFlush(() => reply.finish());
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Run 1 finished.'],
+  ]);
 });
