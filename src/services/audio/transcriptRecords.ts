@@ -8,5 +8,5 @@ import {
 export function createTranscriptRecords(
   storage: KeyValueStorage,
 ): RecordCollection<Transcript> {
-  return createRecordCollection(storage, 'transcripts', transcriptSchema);
+  return createRecordCollection(storage, 'transcript', transcriptSchema);
 }

@@ -16,7 +16,7 @@ export interface ModelRecords {
 }
 
 export function createModelRecords(storage: KeyValueStorage): ModelRecords {
-  const collection = createRecordCollection(storage, 'models', modelSchema);
+  const collection = createRecordCollection(storage, 'model', modelSchema);
   const models = new Map(collection.readMany().map(model => [model.id, model]));
   const listeners = new Set<() => void>();
 

@@ -18,7 +18,7 @@ export function createSkillRecords(
   storage: KeyValueStorage,
   translator: i18n,
 ): SkillRecords {
-  const loadedSkills = createRecordCollection(storage, 'skills', skillSchema);
+  const loadedSkills = createRecordCollection(storage, 'skill', skillSchema);
   const disabledIds = createStoredValue(
     storage,
     'disabledBuiltInSkills',

@@ -90,7 +90,7 @@ describe('launch', () => {
     const services = createTestServices();
     installModel(services, MODEL_ID);
     installModel(services, 'gemma-3-1b');
-    services.storage.setString(`models/${MODEL_ID}`, '{"id": ');
+    services.storage.setString(`model/${MODEL_ID}`, '{"id": ');
     return startRuntime(services);
   }
 

@@ -192,7 +192,7 @@ test('progress changes neither the model list nor the stored record', async () =
   runtime.services.transport.bytesPerSec = 10e6;
   await startDownload(runtime, MODEL_ID);
   const { models } = runtime.stores.models.getState();
-  const record = runtime.services.storage.getString(`models/${MODEL_ID}`);
+  const record = runtime.services.storage.getString(`model/${MODEL_ID}`);
 
   await jest.advanceTimersByTimeAsync(20_000);
 
@@ -200,5 +200,5 @@ test('progress changes neither the model list nor the stored record', async () =
     runtime.stores.models.getState().transfer.receivedBytes,
   ).toBeGreaterThan(100e6);
   expect(runtime.stores.models.getState().models).toBe(models);
-  expect(runtime.services.storage.getString(`models/${MODEL_ID}`)).toBe(record);
+  expect(runtime.services.storage.getString(`model/${MODEL_ID}`)).toBe(record);
 });

@@ -47,7 +47,7 @@ test('skips an invalid record and keeps its audio', async () => {
   const { services, getState } = await startWithTranscripts(
     ['A', 'B'],
     ({ storage }, transcripts) =>
-      storage.setString(`transcripts/${transcripts[1].id}`, '{'),
+      storage.setString(`transcript/${transcripts[1].id}`, '{'),
   );
 
   getState().loadTranscripts(1);
