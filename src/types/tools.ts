@@ -21,6 +21,6 @@ export interface ToolProvider {
   /** System prompt. */
   instructions: string;
   declarations: ToolDeclaration[];
-  /** Validates and runs a call. An unknown tool or invalid arguments give an error result. */
+  /** Validates and runs a call. An unknown tool, invalid arguments or an abort give an error result. */
   runCall(call: ToolCall, context: ToolCallContext): Promise<ToolResult>;
 }

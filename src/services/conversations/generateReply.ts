@@ -7,7 +7,6 @@ import type {
 import type { GenerationParams } from '../../types/model';
 import type { Clock } from '../../types/platform';
 import type { ToolProvider } from '../../types/tools';
-import { raceAbort } from '../../utils/abort';
 import { toAppError } from '../../utils/appError';
 import { buildPrompt, type PromptFrame, type Turn } from './buildPrompt';
 import { selectTurns } from './contextWindow';
@@ -210,11 +209,11 @@ export async function generateReply(
     });
     emit({ type: 'message', message });
     try {
-      const result = await raceAbort(
-        provider.runCall(call, { messageId: message.id, signal }),
+      const result = await provider.runCall(call, {
+        messageId: message.id,
         signal,
-      );
-      if (result === null) {
+      });
+      if (signal.aborted && result.isError) {
         finishMessage({ ...message, status: 'stopped' });
         return false;
       }

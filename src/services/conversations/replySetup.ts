@@ -76,9 +76,10 @@ export async function assertMessageFits(
   session: LoadedModelSession,
   { frame }: ReplySetup,
   text: string,
+  signal: AbortSignal,
 ): Promise<void> {
   const prompt = buildPrompt(frame, [
     { question: { id: '', text }, responses: [] },
   ]);
-  assertPromptFits(await inference.countTokens(prompt), session);
+  assertPromptFits(await inference.countTokens(prompt, { signal }), session);
 }

@@ -71,10 +71,14 @@ export function createRecordCollection<Item extends { id: string }>(
       const removedIds = new Set(ids);
       const remainingIds = getIds().filter(id => !removedIds.has(id));
       ids.forEach(id => getRecord(id).remove());
-      if (remainingIds.length > 0) {
-        index.write(remainingIds);
-      } else {
+      if (remainingIds.length === 0) {
         index.remove();
+        return;
+      }
+      try {
+        index.write(remainingIds);
+      } catch {
+        // An id without a record is skipped, and on a full disk the caller must go on to delete the files.
       }
     },
   };

@@ -1,3 +1,4 @@
+import { createDeferred } from '../../../dev/standIns/deferred';
 import nightWalk from '../../../docs/examples/night-walk.json';
 import { createManifest } from '../../../test/helpers/skillManifests';
 import {
@@ -139,6 +140,24 @@ describe('device tools', () => {
     await confirm();
 
     expect(services.deviceControls.isFlashlightOn).toBe(true);
+  });
+
+  test('records the outcome of an action that was running at a stop', async () => {
+    const { services, confirm, getConversation, getToolMessage } =
+      await requestAction(nightWalk, 'light_the_way');
+    const nativeCall = createDeferred();
+    services.deviceControls.setFlashlight = () => nativeCall.promise;
+    const confirmation = confirm();
+
+    getConversation().stopReply();
+    await flushPromises();
+    nativeCall.resolve('done');
+    await confirmation;
+
+    expect(getToolMessage()).toMatchObject({
+      status: 'done',
+      toolPayload: { request: { status: 'done' } },
+    });
   });
 
   test('tells the model that the user cancelled', async () => {

@@ -13,6 +13,8 @@ export interface ConversationState {
   liveOutputs: Record<string, LiveOutput>;
   /** True from a send until the open conversation's reply has ended, tool steps included. */
   isReplying: boolean;
+  /** True while a long message waits for its token count, before anything is stored. `stopReply` ends it. */
+  isCheckingLength: boolean;
   /** The composer's text, stored for each conversation. */
   draft: string;
   /** The photo of the open or new conversation, relative to the app's directory. */

@@ -50,6 +50,7 @@ export function createConversationStore(
     return {
       ...readNewConversationState(scope),
       liveOutputs: {},
+      isCheckingLength: false,
       history: [],
       hasMoreHistory: false,
       ...createOpenActions(scope),

@@ -114,7 +114,12 @@ export function createOpenActions(scope: ConversationScope): OpenActions {
       const conversationId = createId(clock.getTime());
       const imageUri = `${DIRECTORIES.images}/${conversationId}.jpg`;
       await fileSystem.move(temporaryPath, imageUri);
-      showNewConversation({ conversationId, imageUri });
+      try {
+        showNewConversation({ conversationId, imageUri });
+      } catch (error) {
+        await fileSystem.remove(imageUri);
+        throw error;
+      }
     },
 
     openConversation(id) {

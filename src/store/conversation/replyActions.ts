@@ -8,6 +8,7 @@ import {
   readContextTurns,
 } from '../../services/conversations/replySetup';
 import type { Conversation } from '../../types/conversation';
+import type { LoadedModelSession } from '../../types/inference';
 import type { Model } from '../../types/model';
 import { AppError } from '../../utils/appError';
 import { createId } from '../../utils/id';
@@ -33,8 +34,7 @@ export function createReplyActions(scope: ConversationScope): ReplyActions {
   const { context, task, store, repository, drafts, activeReplies } = scope;
   const { clock } = context.services;
   const { showError } = context.notices.getState();
-  /** True while a long message is being counted, before anything is stored. */
-  let isCheckingLength = false;
+  let lengthCheck = new AbortController();
 
   function createConversation(text: string, model: Model): Conversation {
     const pendingImage = drafts.pendingImage.read();
@@ -168,11 +168,41 @@ export function createReplyActions(scope: ConversationScope): ReplyActions {
     }
   }
 
+  /** Rejects with `cancelled` after a stop, and when another conversation opens. */
+  async function checkLength(
+    session: LoadedModelSession,
+    setup: ReplySetup,
+    text: string,
+  ): Promise<void> {
+    lengthCheck = new AbortController();
+    store.setState({ isCheckingLength: true });
+    const unsubscribe = store.subscribe((state, previous) => {
+      if (
+        state.conversation?.id !== previous.conversation?.id ||
+        state.imageUri !== previous.imageUri
+      ) {
+        lengthCheck.abort();
+      }
+    });
+    try {
+      await assertMessageFits(
+        context.inference,
+        session,
+        setup,
+        text,
+        lengthCheck.signal,
+      );
+    } finally {
+      unsubscribe();
+      store.setState({ isCheckingLength: false });
+    }
+  }
+
   /** Resolves with null when the submission is refused, and otherwise with the reply that it started. */
   async function submitQuestion(
     submission: Submission,
   ): Promise<{ reply: Promise<void> } | null> {
-    const { isReplying, conversation, imageUri } = store.getState();
+    const { isReplying, isCheckingLength } = store.getState();
     if (submission.text === '' || isReplying || isCheckingLength) {
       return null;
     }
@@ -186,20 +216,7 @@ export function createReplyActions(scope: ConversationScope): ReplyActions {
       }
       const { session, setup } = prepared;
       if (isLongMessage(submission.text, setup)) {
-        isCheckingLength = true;
-        await assertMessageFits(
-          context.inference,
-          session,
-          setup,
-          submission.text,
-        );
-        const latest = store.getState();
-        if (
-          latest.conversation?.id !== conversation?.id ||
-          latest.imageUri !== imageUri
-        ) {
-          return null;
-        }
+        await checkLength(session, setup, submission.text);
       }
       return {
         reply: runReply(saveQuestion(submission, session.model), setup),
@@ -207,8 +224,6 @@ export function createReplyActions(scope: ConversationScope): ReplyActions {
     } catch (error) {
       showError(error);
       return null;
-    } finally {
-      isCheckingLength = false;
     }
   }
 
@@ -220,6 +235,7 @@ export function createReplyActions(scope: ConversationScope): ReplyActions {
     },
 
     stopReply() {
+      lengthCheck.abort();
       activeReplies.get(store.getState().conversation?.id ?? '')?.abort();
     },
 

@@ -57,3 +57,12 @@ test('leaves no key after the last record is removed', () => {
 
   expect(storage.getAllKeys()).toEqual([]);
 });
+
+test('removes a record although the disk is too full to write the index', () => {
+  const { storage, notes } = createNotes();
+  storage.isWriteFailing = true;
+
+  notes.remove('a');
+
+  expect(notes.readMany()).toEqual([{ id: 'b', text: 'b' }]);
+});

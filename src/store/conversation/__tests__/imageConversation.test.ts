@@ -81,3 +81,17 @@ test('deletes a photo that is abandoned without a question', async () => {
 
   expect(services.fileSystem.getPaths('images')).toEqual([]);
 });
+
+test('keeps no photo whose record cannot be saved', async () => {
+  const { stores, services } = await startRuntimeWithModel();
+  services.fileSystem.putFile('temporary/photo.jpg', 'JPEG');
+  services.storage.isWriteFailing = true;
+
+  await expect(
+    stores.imageConversation
+      .getState()
+      .startImageConversation('temporary/photo.jpg'),
+  ).rejects.toMatchObject({ code: 'saveFailed' });
+
+  expect(services.fileSystem.getPaths('images')).toEqual([]);
+});
