@@ -18,6 +18,8 @@ export const RADII = {
 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
+/** Below the status bar, at font scale 1. */
+export const APP_BAR_HEIGHT = 60;
 export const ICON_STROKE_WIDTH = 1.9;
 export const DISABLED_OPACITY = 0.45;
 

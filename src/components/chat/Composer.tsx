@@ -3,9 +3,11 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useServices } from '../../hooks/useAppContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII, SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import { BareInput } from '../shared/BareInput';
 import { IconButton } from '../shared/IconButton';
 
@@ -42,6 +44,9 @@ export function Composer({
   const styles = useStyles();
   const { haptics } = useServices();
   const maxHeight = useWindowDimensions().height * MAX_FIELD_WINDOW_FRACTION;
+  // Above the keyboard of a phone in landscape, the options would cover the messages.
+  const { isShort } = useBreakpoint();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const canSend = value.trim() !== '' && !isBusy;
 
   const sendText = (): void => {
@@ -53,7 +58,11 @@ export function Composer({
 
   return (
     <>
-      {options}
+      <View
+        style={[styles.options, isShort && isKeyboardVisible && styles.hidden]}
+      >
+        {options}
+      </View>
       <View style={styles.field}>
         <BareInput
           aria-label={placeholder}
@@ -92,6 +101,8 @@ export function Composer({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  options: { gap: SPACING.xs },
+  hidden: { display: 'none' },
   field: {
     flexDirection: 'row',
     alignItems: 'flex-end',

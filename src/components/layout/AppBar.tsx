@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
+import { APP_BAR_HEIGHT, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../shared/AppText';
 import { IconButton, type IconButtonProps } from '../shared/IconButton';
@@ -45,7 +45,7 @@ export function AppBar({
       <AppText
         variant="headline"
         role="heading"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {title}
@@ -111,6 +111,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: APP_BAR_HEIGHT,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useBreakpoint } from '../../theme/useBreakpoint';
+import { MaxFontScaleContext } from '../shared/fontScaleContext';
 
 /**
  * The bar for a composer or a screen's main action, with the page margins. Its
@@ -25,7 +27,9 @@ export function BottomBar({ children }: { children: ReactNode }): ReactElement {
         },
       ]}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        {children}
+      </MaxFontScaleContext>
     </View>
   );
 }

@@ -1,12 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { getToneColor, type Tone } from '../../theme/themes';
-import {
-  MAX_FONT_SCALE,
-  TYPOGRAPHY,
-  type TextVariant,
-} from '../../theme/typography';
+import { TYPOGRAPHY, type TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
+import { MaxFontScaleContext } from './fontScaleContext';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,9 +20,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const color = getToneColor(useTheme(), tone);
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       // Unlike View, Text does not translate aria-live.
       accessibilityLiveRegion={
         textProps['aria-live'] === 'polite' ? 'polite' : undefined

@@ -6,6 +6,8 @@ import {
   View,
 } from 'react-native';
 import { SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
+import { IconCircle } from '../visual/IconCircle';
 import {
   OrbitIllustration,
   type OrbitIllustrationProps,
@@ -13,7 +15,7 @@ import {
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 
-const SHORT_WINDOW_HEIGHT = 700;
+const LARGE_ILLUSTRATION_MIN_HEIGHT = 700;
 
 interface EmptyStateProps extends Omit<OrbitIllustrationProps, 'size'> {
   title: string;
@@ -35,25 +37,41 @@ export function EmptyState({
   children,
   ...illustrationProps
 }: EmptyStateProps): ReactElement {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height } = useWindowDimensions();
   const isPage = variant === 'page';
-  const hasLargeIllustration = isPage && !isShortWindow && !children;
+  // With large text or in landscape on a phone, a full illustration would push the action out of view.
+  const { isNarrow, isShort } = useBreakpoint();
+  const isSpacious = isPage && !isNarrow;
+  const { icon, accent, satellites } = illustrationProps;
+  const hasOrbit = !isNarrow && (isPage || satellites !== undefined);
+  const hasLargeIllustration =
+    isPage && height >= LARGE_ILLUSTRATION_MIN_HEIGHT && !children;
   const content = (
     <View style={styles.content}>
-      <View style={styles.illustration}>
-        <OrbitIllustration
-          {...illustrationProps}
-          size={hasLargeIllustration ? 196 : 132}
-        />
-      </View>
+      {!isShort && (
+        <View style={[styles.illustration, hasOrbit && styles.orbit]}>
+          {hasOrbit ? (
+            <OrbitIllustration
+              {...illustrationProps}
+              size={hasLargeIllustration ? 196 : 132}
+            />
+          ) : (
+            <IconCircle icon={icon} accent={accent} size={56} />
+          )}
+        </View>
+      )}
       <AppText
-        variant={isPage ? 'headline' : 'title'}
+        variant={isSpacious ? 'headline' : 'title'}
         role="heading"
         isCentered
       >
         {title}
       </AppText>
-      <AppText variant={isPage ? 'message' : 'body'} tone="muted" isCentered>
+      <AppText
+        variant={isSpacious ? 'message' : 'body'}
+        tone="muted"
+        isCentered
+      >
         {message}
       </AppText>
       {(action || children) && (
@@ -85,6 +103,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
-  illustration: { alignItems: 'center', marginBottom: SPACING.lg },
+  illustration: { alignItems: 'center', marginBottom: SPACING.xs },
+  orbit: { marginBottom: SPACING.lg },
   actions: { gap: SPACING.sm, marginTop: SPACING.lg },
 });

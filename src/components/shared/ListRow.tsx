@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AccentName } from '../../theme/themes';
 import { SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import { Icon } from '../visual/Icon';
 import { IconCircle } from '../visual/IconCircle';
 import { AppText } from './AppText';
@@ -38,9 +39,12 @@ export function ListRow({
   style,
   ...pressableProps
 }: ListRowProps): ReactElement {
+  const { isNarrow } = useBreakpoint();
   const content = (
     <>
-      {icon && <IconCircle icon={icon} accent={accent} size={36} />}
+      {icon && !isNarrow && (
+        <IconCircle icon={icon} accent={accent} size={36} />
+      )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <AppText
@@ -96,5 +100,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, maxWidth: '100%' },
 });

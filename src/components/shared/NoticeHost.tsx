@@ -9,7 +9,7 @@ import { useAppStore } from '../../hooks/useAppContext';
 import { useErrorText } from '../../hooks/useErrorText';
 import type { Notice } from '../../store/noticeStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADII, SPACING } from '../../theme/tokens';
+import { APP_BAR_HEIGHT, RADII, SPACING } from '../../theme/tokens';
 import { IconCircle } from '../visual/IconCircle';
 import { AppText } from './AppText';
 import { NOTICE_VISUALS } from './NoticePanel';
@@ -23,7 +23,7 @@ const TOAST_CONFIG: ToastConfig = {
   notice: params => <NoticeToast {...params} />,
 };
 
-/** Shows the notices store as toasts. Render it after SheetProvider, so that it lies above sheets. */
+/** Shows the notices store as toasts below the app bar. Render it after SheetProvider, so that it lies above sheets. */
 export function NoticeHost(): ReactElement {
   const notice = useAppStore('notices', state => state.notice);
   const getErrorText = useErrorText();
@@ -47,7 +47,12 @@ export function NoticeHost(): ReactElement {
     });
   }, [notice, getErrorText]);
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + APP_BAR_HEIGHT + SPACING.md}
+    />
+  );
 }
 
 function NoticeToast({

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Icon } from '../visual/Icon';
 import { BareInput } from './BareInput';
 import { IconButton } from './IconButton';
@@ -35,6 +36,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

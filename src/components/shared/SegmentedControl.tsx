@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { AccentName } from '../../theme/themes';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
 
@@ -42,6 +43,7 @@ export function SegmentedControl<Value extends string | number>({
               variant={isSelected ? 'button' : 'label'}
               tone={isSelected ? accent : 'muted'}
               isCentered
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {option.label}
             </AppText>

@@ -10,14 +10,12 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type TextInput,
-} from 'react-native';
+import { View, type LayoutChangeEvent, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { MaxFontScaleContext } from './fontScaleContext';
 import { SheetContext, type SheetContextValue } from './sheetContext';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
@@ -40,6 +38,8 @@ interface MeasuredSheetBodyProps extends SheetBodyProps {
   hasOpened: boolean;
   /** Touches are ignored while true, so that a double tap confirms only once. */
   isClosing: boolean;
+  /** The content is taller than the sheet, so lines separate it from the header and the footer. */
+  isScrollable: boolean;
   /** Receives the height at which nothing would scroll. */
   onMeasure: (height: number) => void;
 }
@@ -50,9 +50,11 @@ export function SheetBody({
   children,
   hasOpened,
   isClosing,
+  isScrollable,
   onMeasure,
   ...headerProps
 }: MeasuredSheetBodyProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
@@ -110,7 +112,14 @@ export function SheetBody({
         {variant === 'list' ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <View style={styles.fill} onLayout={revealFocusedInput}>
+          <View
+            style={[
+              styles.fill,
+              isScrollable && styles.topLine,
+              isScrollable && !!footer && styles.bottomLine,
+            ]}
+            onLayout={revealFocusedInput}
+          >
             <BottomSheetScrollView
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
@@ -129,24 +138,28 @@ export function SheetBody({
           onLayout={measurePart('footer')}
           style={{ paddingBottom: Math.max(insets.bottom, SPACING.md) }}
         >
-          {footer && <View style={styles.footer}>{footer}</View>}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </MaxFontScaleContext>
         </View>
       </View>
     </SheetContext>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
+  topLine: { borderTopWidth: 1, borderTopColor: colors.border },
+  bottomLine: { borderBottomWidth: 1, borderBottomColor: colors.border },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
   },
-});
+}));

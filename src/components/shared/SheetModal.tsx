@@ -90,6 +90,7 @@ export function SheetModal({
         {...bodyProps}
         hasOpened={hasOpened}
         isClosing={!isOpen}
+        isScrollable={bodyHeight > maxHeight}
         onMeasure={setBodyHeight}
       />
     </BottomSheetModal>

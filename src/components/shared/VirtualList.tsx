@@ -1,10 +1,16 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useContext, type ReactElement } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useContext, type ReactElement, type Ref } from 'react';
 import { SheetContext } from './sheetContext';
 
 /** A FlashList for a screen, or for a Sheet with the variant `list`. */
-export function VirtualList<Item>(props: FlashListProps<Item>): ReactElement {
+export function VirtualList<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+): ReactElement {
   const isInSheet = useContext(SheetContext) !== null;
   const SheetScrollView = useBottomSheetScrollableCreator();
   return (

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/shared/IconButton';
 import { ScalePressable } from '../../components/shared/ScalePressable';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII, SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import { useTheme } from '../../theme/useTheme';
 import type { CameraCapabilities } from '../../types/media';
 
@@ -35,8 +36,9 @@ export function CameraControls({
   const { t } = useTranslation('image');
   const { colors } = useTheme();
   const styles = useStyles();
+  const { isLandscape } = useBreakpoint();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLandscape && styles.column]}>
       <IconButton
         icon={isFlashEnabled ? Zap : ZapOff}
         label={t(isFlashEnabled ? 'camera.flashOff' : 'camera.flashOn')}
@@ -76,6 +78,7 @@ const useStyles = createThemedStyles(({ colors, accents }) => ({
     gap: 40,
     paddingVertical: SPACING.sm,
   },
+  column: { flexDirection: 'column-reverse', gap: SPACING.xl },
   shutterRing: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

@@ -71,7 +71,7 @@ export function CameraScreen({
     navigation.popTo('AskImage');
   }
 
-  const bottomBar =
+  const controls =
     capturePath === null ? (
       <CameraControls
         capabilities={capabilities}
@@ -98,7 +98,7 @@ export function CameraScreen({
     );
 
   return (
-    <PhotoFrame title={t('camera.title')} bottomBar={bottomBar}>
+    <PhotoFrame title={t('camera.title')} controls={controls}>
       <CameraView
         ref={camera}
         position={position}

@@ -26,7 +26,11 @@ export function PhotoStrip({ imageUri }: { imageUri: string }): ReactElement {
           >
             {t('photo.label')}
           </AppText>
-          <AppText tone="muted" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <AppText
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {t('photo.caption')}
           </AppText>
         </View>
@@ -49,6 +53,6 @@ const useStyles = createThemedStyles(({ accents }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
   },
-  thumbnail: { width: 96, height: 72, borderRadius: RADII.button },
+  thumbnail: { width: 72, height: 54, borderRadius: RADII.button },
   text: { flex: 1, gap: 2 },
 }));

@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { RootScreenProps } from '../../app/navigation/types';
 import { AppBar } from '../../components/layout/AppBar';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { ScreenScroll } from '../../components/layout/ScreenScroll';
+import { TwoPane } from '../../components/layout/TwoPane';
 import { AppText } from '../../components/shared/AppText';
-import { Divider } from '../../components/shared/Divider';
 import { ListRow } from '../../components/shared/ListRow';
+import { Panel } from '../../components/shared/Panel';
 import { Sheet } from '../../components/shared/Sheet';
 import { VirtualList } from '../../components/shared/VirtualList';
 import licenses from '../../data/licenses.json';
+import { SPACING } from '../../theme/tokens';
 import { useBreakpoint } from '../../theme/useBreakpoint';
 
 type LicenseEntry = (typeof licenses)[number];
@@ -21,44 +25,80 @@ export function LicensesScreen({
   navigation,
 }: RootScreenProps<'Licenses'>): ReactElement {
   const { t } = useTranslation('settings');
-  const { pageMargin } = useBreakpoint();
-  const [selectedEntry, setSelectedEntry] = useState<LicenseEntry | null>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const { isWide, pageMargin } = useBreakpoint();
+  const [selectedEntry, setSelectedEntry] = useState(licenses[0]!);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function showLicense(entry: LicenseEntry): void {
     setSelectedEntry(entry);
-    setIsOpen(true);
+    setIsSheetOpen(!isWide);
   }
 
-  return (
-    <ScreenFrame
-      appBar={<AppBar title={t('licenses.title')} onBack={navigation.goBack} />}
-    >
-      <VirtualList
-        data={licenses}
-        keyExtractor={entry => entry.name}
-        renderItem={({ item }) => (
+  const list = (
+    <VirtualList
+      data={licenses}
+      keyExtractor={entry => entry.name}
+      renderItem={({ item }) => (
+        <Panel
+          accent={isWide && item === selectedEntry ? 'primary' : undefined}
+          style={styles.row}
+        >
           <ListRow
             title={item.name}
             description={describeLicense(item)}
-            onPress={item.text ? () => showLicense(item) : undefined}
+            onPress={() => showLicense(item)}
           />
-        )}
-        ItemSeparatorComponent={Divider}
-        contentContainerStyle={{ padding: pageMargin }}
-      />
-      {selectedEntry && (
-        <Sheet
-          isOpen={isOpen}
-          title={selectedEntry.name}
-          subtitle={describeLicense(selectedEntry)}
-          onClose={() => setIsOpen(false)}
-        >
-          <AppText variant="caption" tone="muted" selectable>
-            {selectedEntry.text}
-          </AppText>
-        </Sheet>
+        </Panel>
       )}
+      contentContainerStyle={{ padding: pageMargin }}
+    />
+  );
+  const licenseText = (
+    <AppText tone="muted" selectable>
+      {selectedEntry.text ??
+        t('licenses.noText', { license: selectedEntry.license })}
+    </AppText>
+  );
+
+  return (
+    <ScreenFrame
+      appBar={
+        <AppBar
+          title={t('licenses.title')}
+          overline={t('licenses.count', { count: licenses.length })}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <TwoPane side={list}>
+        {isWide ? (
+          <ScreenScroll key={selectedEntry.name}>
+            <View>
+              <AppText variant="headline" role="heading">
+                {selectedEntry.name}
+              </AppText>
+              <AppText variant="mono" tone="muted">
+                {describeLicense(selectedEntry)}
+              </AppText>
+            </View>
+            {licenseText}
+          </ScreenScroll>
+        ) : (
+          list
+        )}
+      </TwoPane>
+      <Sheet
+        isOpen={isSheetOpen && !isWide}
+        title={selectedEntry.name}
+        subtitle={describeLicense(selectedEntry)}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        {licenseText}
+      </Sheet>
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginBottom: SPACING.sm, paddingVertical: SPACING.xs },
+});

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../app/navigation/types';
 import { AppBar } from '../../components/layout/AppBar';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
+import { TwoPane } from '../../components/layout/TwoPane';
 import { ConfirmSheet } from '../../components/shared/ConfirmSheet';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { NoticePanel } from '../../components/shared/NoticePanel';
@@ -17,11 +18,17 @@ import { MAX_LOG_ENTRY_COUNT } from '../../services/network/networkLog';
 import { useBreakpoint } from '../../theme/useBreakpoint';
 import { NetworkEntryRow } from './NetworkEntryRow';
 
+const PRIVACY_VISUAL = {
+  icon: ShieldCheck,
+  accent: 'success',
+  satellites: [WifiOff, Activity, Lock],
+} as const;
+
 export function NetworkActivityScreen({
   navigation,
 }: RootScreenProps<'NetworkActivity'>): ReactElement {
   const { t } = useTranslation('settings');
-  const { pageMargin } = useBreakpoint();
+  const { isWide, pageMargin } = useBreakpoint();
   const { entries, watchEntries, clearEntries } = useAppStore(
     'networkLog',
     state => state,
@@ -32,6 +39,11 @@ export function NetworkActivityScreen({
     (total, entry) => total + entry.requestCount,
     0,
   );
+
+  const explanation = {
+    title: t('activity.explanationTitle'),
+    message: t('activity.explanation', { limit: MAX_LOG_ENTRY_COUNT }),
+  };
 
   // Before the first paint, so that the empty state does not flash.
   useLayoutEffect(watchEntries, [watchEntries]);
@@ -57,28 +69,28 @@ export function NetworkActivityScreen({
     >
       {isEmpty ? (
         <EmptyState
-          icon={ShieldCheck}
-          accent="success"
-          satellites={[WifiOff, Activity, Lock]}
+          {...PRIVACY_VISUAL}
           title={t('activity.emptyTitle')}
           message={t('activity.emptyMessage')}
         />
       ) : (
-        <VirtualList
-          data={entries}
-          keyExtractor={entry => entry.id}
-          renderItem={({ item }) => <NetworkEntryRow entry={item} />}
-          ListHeaderComponent={
-            <NoticePanel
-              kind="success"
-              icon={ShieldCheck}
-              message={t('activity.explanation', {
-                limit: MAX_LOG_ENTRY_COUNT,
-              })}
-            />
-          }
-          contentContainerStyle={{ padding: pageMargin }}
-        />
+        <TwoPane side={<EmptyState {...PRIVACY_VISUAL} {...explanation} />}>
+          <VirtualList
+            data={entries}
+            keyExtractor={entry => entry.id}
+            renderItem={({ item }) => <NetworkEntryRow entry={item} />}
+            ListHeaderComponent={
+              isWide ? null : (
+                <NoticePanel
+                  kind="success"
+                  icon={ShieldCheck}
+                  {...explanation}
+                />
+              )
+            }
+            contentContainerStyle={{ padding: pageMargin }}
+          />
+        </TwoPane>
       )}
       <ConfirmSheet
         isOpen={isConfirming}

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../app/navigation/types';
 import { AppBar } from '../../components/layout/AppBar';
+import { BottomBar } from '../../components/layout/BottomBar';
 import { ScreenFrame } from '../../components/layout/ScreenFrame';
 import { TwoPane } from '../../components/layout/TwoPane';
 import { Button } from '../../components/shared/Button';
@@ -40,29 +41,18 @@ export function SkillListScreen({
     skills.find(skill => skill.id === selectedId) ?? skills[0];
   const closeSheet = (): void => setOpenSheet(null);
 
-  const sections = (
-    <SkillSections
-      skills={skills}
-      selectedId={isWide ? selectedSkill?.id : undefined}
-      onSelect={id => {
-        setSelectedId(id);
-        setOpenSheet(isWide ? null : 'details');
-      }}
-    />
-  );
-
-  return (
-    <ScreenFrame
-      appBar={
-        <AppBar
-          title={t('list.title')}
-          overline={t('chat.enabledCount', {
-            count: skills.filter(skill => skill.enabled).length,
-          })}
-          onBack={navigation.goBack}
-        />
-      }
-      bottomBar={
+  const listPane = (
+    <>
+      <SkillSections
+        skills={skills}
+        selectedId={isWide ? selectedSkill?.id : undefined}
+        onSelect={id => {
+          setSelectedId(id);
+          setOpenSheet(isWide ? null : 'details');
+        }}
+      />
+      <BottomBar>
+        {' '}
         <ButtonRow>
           <Button
             variant="outlined"
@@ -76,10 +66,24 @@ export function SkillListScreen({
             onPress={() => setOpenSheet('load')}
           />
         </ButtonRow>
+      </BottomBar>
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      appBar={
+        <AppBar
+          title={t('list.title')}
+          overline={t('chat.enabledCount', {
+            count: skills.filter(skill => skill.enabled).length,
+          })}
+          onBack={navigation.goBack}
+        />
       }
     >
-      <TwoPane side={sections} sideWidth="46%">
-        {!isWide && sections}
+      <TwoPane side={listPane} sideWidth="50%">
+        {!isWide && listPane}
         {selectedSkill && (
           <StoredSkillView
             skill={selectedSkill}

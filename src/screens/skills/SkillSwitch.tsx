@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { SwitchRow } from '../../components/shared/SwitchRow';
 import { useAppStore } from '../../hooks/useAppContext';
-import { useBreakpoint } from '../../theme/useBreakpoint';
 import type { Skill } from '../../types/skill';
 import { truncateText } from '../../utils/text';
 import { getSkillVisual } from './skillVisuals';
@@ -9,12 +8,11 @@ import { getSkillVisual } from './skillVisuals';
 const MAX_DESCRIPTION_LENGTH = 120;
 
 export function SkillSwitch({ skill }: { skill: Skill }): ReactElement {
-  const { isNarrow } = useBreakpoint();
   const setSkillEnabled = useAppStore('skills', state => state.setSkillEnabled);
   const { icon, accent } = getSkillVisual(skill);
   return (
     <SwitchRow
-      icon={isNarrow ? undefined : icon}
+      icon={icon}
       accent={accent}
       title={skill.name}
       description={truncateText(skill.description, MAX_DESCRIPTION_LENGTH)}

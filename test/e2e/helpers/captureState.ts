@@ -24,7 +24,7 @@ async function applySize(page: Page, size: string) {
   const [width, fontScale = '1'] = size.split('x');
   await page.setViewportSize({
     width: Number(width),
-    height: HEIGHT_BY_WIDTH[width] ?? 844,
+    height: HEIGHT_BY_WIDTH[width] ?? 390,
   });
   await page.evaluate(scale => window.setFontScale(scale), Number(fontScale));
   await page.waitForTimeout(SETTLE_MS);
@@ -33,7 +33,8 @@ async function applySize(page: Page, size: string) {
 /**
  * Saves what is on screen as `<name>-<size>-<theme>.png` for every size and
  * theme, checks its accessibility, then restores the phone's size. A size is a width in points, or
- * `<width>x<font scale>`. `prepare` runs after each resize, to scroll for example.
+ * `<width>x<font scale>`; an unlisted width is a phone in landscape.
+ * `prepare` runs after each resize, to scroll for example.
  */
 export async function captureState(
   page: Page,

@@ -1,3 +1,4 @@
+import { openSampleConversation } from '../helpers/chat';
 import {
   expect,
   getButton,
@@ -16,4 +17,17 @@ test('a photo from the camera gets an answer offline', async ({ page }) => {
   await getButton(page, 'What is this?').click();
 
   await expect(page.getByText(/sunflower/i).first()).toBeVisible();
+});
+
+test('the photo stays in view above a long answer', async ({ page }) => {
+  await openSampleConversation(page, 'What plant', 'Ask Image');
+  await page.evaluate(() =>
+    window.standIns.engine.queueReply(`${'A petal.\n\n'.repeat(40)}The end.`),
+  );
+
+  await page.getByRole('textbox').fill('Count the petals');
+  await getButton(page, 'Send').click();
+
+  await expect(page.getByText('The end.')).toBeInViewport();
+  await expect(getButton(page, 'Open the photo')).toBeInViewport();
 });

@@ -111,3 +111,13 @@ test('skills: load from URL', async ({ page }) => {
   await previewSkillLink(page, 'https://skills.example/proofreader');
   await captureWhenVisible(page, 'Add skill', 'skills-preview-instructions');
 });
+
+test('skills: load from URL while offline', async ({ page }) => {
+  await openSkillList(page);
+  await page.evaluate(() =>
+    window.standIns.network.setStatus({ isOnline: false }),
+  );
+  await getButton(page, 'Load from URL').click();
+  await previewSkillLink(page, 'https://skills.example/weather.json');
+  await captureWhenVisible(page, 'Needs internet', 'skills-load-offline');
+});

@@ -8,6 +8,7 @@ import { Icon } from '../../../components/visual/Icon';
 import { listManifestHosts } from '../../../services/skills/requestTemplate';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/tokens';
+import { useBreakpoint } from '../../../theme/useBreakpoint';
 import type { Skill } from '../../../types/skill';
 import { SkillSwitch } from '../SkillSwitch';
 import { getSkillVisual } from '../skillVisuals';
@@ -26,6 +27,7 @@ export function SkillRow({
 }: SkillRowProps): ReactElement {
   const { t } = useTranslation('skills');
   const styles = useStyles();
+  const { isNarrow } = useBreakpoint();
   const visual = getSkillVisual(skill);
   const toolCount = skill.manifest.tools.length;
   const facts = [
@@ -50,9 +52,11 @@ export function SkillRow({
         >
           {facts.join(' · ')}
         </AppText>
-        <AppText variant="caption" tone="primary">
-          {t('list.details')}
-        </AppText>
+        {!isNarrow && (
+          <AppText variant="caption" tone="primary">
+            {t('list.details')}
+          </AppText>
+        )}
         <Icon icon={ChevronRight} size={16} tone="primary" />
       </ScalePressable>
     </Panel>
@@ -69,5 +73,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  facts: { flex: 1 },
+  facts: { flex: 1, minWidth: 0 },
 }));
