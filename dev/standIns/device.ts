@@ -8,7 +8,7 @@ import type {
   Permissions,
   StorageCapacity,
 } from '../../src/types/platform';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../../src/utils/emitter';
 
 export interface NetworkStandIn extends NetworkMonitor {
   setStatus(changes: Partial<NetworkStatus>): void;

@@ -25,7 +25,7 @@ function resolveExistingFile(argument: string): string {
   return path;
 }
 
-export function parseOptions(args: string[]): EvaluationOptions {
+function parseOptions(args: string[]): EvaluationOptions {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,

@@ -1,8 +1,9 @@
 import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 import type { AppLifecycle } from '../../types/platform';
+import { createEmitter } from '../../utils/emitter';
 
 export function createAppLifecycle(): AppLifecycle {
-  const listeners = new Set<(isForeground: boolean) => void>();
+  const foregroundEmitter = createEmitter<boolean>();
   // iOS can connect the scene in the background; Android launches it only with its activity.
   let isForeground =
     Platform.OS === 'android' || AppState.currentState !== 'background';
@@ -10,7 +11,7 @@ export function createAppLifecycle(): AppLifecycle {
   function setForeground(value: boolean): void {
     if (value !== isForeground) {
       isForeground = value;
-      listeners.forEach(listener => listener(value));
+      foregroundEmitter.emit(value);
     }
   }
 
@@ -25,10 +26,7 @@ export function createAppLifecycle(): AppLifecycle {
 
   return {
     isForeground: () => isForeground,
-    subscribeToForeground(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToForeground: foregroundEmitter.subscribe,
     subscribeToMemoryWarning(listener) {
       const subscription = AppState.addEventListener('memoryWarning', listener);
       return () => subscription.remove();

@@ -2,17 +2,13 @@ import type { CompletionParams } from 'llama.rn';
 import type { GenerationParams } from '../../types/model';
 
 /** Prompt tokens between two checks for a stop. Smaller batches evaluate more slowly. */
-export const GENERATION_BATCH_TOKENS = 128;
+const GENERATION_BATCH_TOKENS = 128;
 export const PREFILL_BATCH_TOKENS = 64;
 
 export const MTP_CONFIG = { type: 'draft-mtp', n_max: 3 } as const;
 
 /** The patch of llama.rn adds `n_batch` to a completion's parameters. */
 export type PatchedCompletionParams = CompletionParams & { n_batch: number };
-
-export function getGreedyParams(maxTokens: number): GenerationParams {
-  return { temperature: 0, topK: 1, topP: 1, maxTokens };
-}
 
 /** llama.rn keeps the previous call's value of an omitted parameter, so every call sets all of these. */
 export function createCompletionParams(

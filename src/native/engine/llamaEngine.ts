@@ -1,12 +1,12 @@
 import { loadLlamaModelInfo } from 'llama.rn';
+import { createGreedyParams } from '../../services/inference/generationParams';
 import type { InferenceEngine } from '../../types/engine';
 import { AppError } from '../../utils/appError';
 import {
   createCompletionParams,
-  getGreedyParams,
   PREFILL_BATCH_TOKENS,
 } from './completionParams';
-import { generateReply } from './generateReply';
+import { runGeneration } from './runGeneration';
 import {
   type LlamaEngineOptions,
   type LoadedModel,
@@ -82,7 +82,7 @@ export function createLlamaEngine(
     generate: (request, onOutput) =>
       runStoppable(async (model, signal) => {
         const prompt = await model.prompts.takePrompt(request.prompt);
-        return generateReply(model, request, prompt, signal, onOutput);
+        return runGeneration(model, request, prompt, signal, onOutput);
       }),
 
     prefill: prompt =>
@@ -92,7 +92,7 @@ export function createLlamaEngine(
           return;
         }
         const params = {
-          ...createCompletionParams(getGreedyParams(0), false),
+          ...createCompletionParams(createGreedyParams(0), false),
           n_batch: PREFILL_BATCH_TOKENS,
           prompt: prefix.text,
           media_paths: prefix.media.map(media => media.path),

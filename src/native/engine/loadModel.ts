@@ -1,10 +1,7 @@
 import { type ContextParams, initLlama, type LlamaContext } from 'llama.rn';
+import { createGreedyParams } from '../../services/inference/generationParams';
 import type { Backend, EngineLoadOptions } from '../../types/engine';
-import {
-  createCompletionParams,
-  getGreedyParams,
-  MTP_CONFIG,
-} from './completionParams';
+import { createCompletionParams, MTP_CONFIG } from './completionParams';
 
 /** Gemma attends across a whole image, up to 280 tokens, and needs it in one batch. */
 const MAX_BATCH_TOKENS = 320;
@@ -62,7 +59,7 @@ async function probeModel(
 ): Promise<LoadedModel> {
   const isMtpEnabled = Boolean(options.drafterPath);
   const result = await context.completion({
-    ...createCompletionParams(getGreedyParams(1), isMtpEnabled),
+    ...createCompletionParams(createGreedyParams(1), isMtpEnabled),
     prompt: PROBE_PROMPT,
   });
   if (!result.stopped_limit && !result.stopped_eos) {

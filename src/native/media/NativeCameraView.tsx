@@ -100,6 +100,8 @@ export function NativeCameraView({
   return (
     <Camera
       style={StyleSheet.absoluteFill}
+      // The default crops the preview, so the photo would hold more than the user framed.
+      resizeMode="contain"
       device={device}
       isActive={isActive}
       outputs={[photoOutput]}

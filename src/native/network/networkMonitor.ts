@@ -1,8 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import type { NetworkMonitor, NetworkStatus } from '../../types/platform';
+import { createEmitter } from '../../utils/emitter';
 
 export function createNetworkMonitor(): NetworkMonitor {
-  const listeners = new Set<(status: NetworkStatus) => void>();
+  const statusEmitter = createEmitter<NetworkStatus>();
   // Until the first report, no download may start: the connection could be metered.
   let status: NetworkStatus = { isOnline: false, isMetered: true };
 
@@ -14,15 +15,12 @@ export function createNetworkMonitor(): NetworkMonitor {
     // Android also reports each change of signal strength.
     if (isOnline !== status.isOnline || isMetered !== status.isMetered) {
       status = { isOnline, isMetered };
-      listeners.forEach(listener => listener(status));
+      statusEmitter.emit(status);
     }
   });
 
   return {
     getStatus: () => status,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: statusEmitter.subscribe,
   };
 }

@@ -14,7 +14,7 @@ import { validateCall } from './commandTool';
 import { FUNCTION_GEMMA_FORMAT } from './functionGemmaFormat';
 import type { PromptFormat } from './promptFormat';
 
-export const PROMPT_FORMATS: Record<Model['promptFormat'], PromptFormat> = {
+const PROMPT_FORMATS: Record<Model['promptFormat'], PromptFormat> = {
   chatTemplate: CHAT_TEMPLATE_FORMAT,
   functionGemma: FUNCTION_GEMMA_FORMAT,
 };

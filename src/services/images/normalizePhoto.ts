@@ -3,7 +3,7 @@ import { toAppError } from '../../utils/appError';
 import { readUprightTransform } from './orientation';
 
 /** Projectors scale a photo to about a million pixels or less, so a larger one only costs time and tokens. */
-export const MAX_PHOTO_EDGE_PIXELS = 1024;
+const MAX_PHOTO_EDGE_PIXELS = 1024;
 /** EXIF data stands at the start of a JPEG, in segments of at most 64 KB. */
 const METADATA_BYTE_COUNT = 256 * 1024;
 

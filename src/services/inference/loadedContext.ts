@@ -21,7 +21,7 @@ export interface LoadedContext {
   saveChangedCache(): Promise<void>;
 }
 
-function hasMedia(prompt: Prompt): boolean {
+export function hasMedia(prompt: Prompt): boolean {
   return (
     prompt.kind === 'chat' &&
     prompt.messages.some(message => message.role === 'user' && message.media)

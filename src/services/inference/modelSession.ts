@@ -9,6 +9,7 @@ import type { AppServices } from '../../types/services';
 import type { Settings } from '../../types/settings';
 import { raceAbort } from '../../utils/abort';
 import { AppError, toAppError } from '../../utils/appError';
+import { createEmitter } from '../../utils/emitter';
 import { detectAppSwitch } from '../device/detectAppSwitch';
 import { waitForForeground } from '../device/waitForForeground';
 import type { CallQueue } from './callQueue';
@@ -43,14 +44,14 @@ export function createModelSession(
   getSettings: () => Settings,
 ): ModelSession {
   const { engine, fileSystem, storage, clock, device, lifecycle } = services;
-  const listeners = new Set<(state: SessionState) => void>();
+  const stateEmitter = createEmitter<SessionState>();
   let state: SessionState = { status: 'idle' };
   let attempt: LoadAttempt | null = null;
   let hasNativeContext = false;
 
   function setState(nextState: SessionState): void {
     state = nextState;
-    listeners.forEach(listener => listener(nextState));
+    stateEmitter.emit(nextState);
   }
 
   function updateLoadingState(
@@ -188,10 +189,7 @@ export function createModelSession(
 
   return {
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: stateEmitter.subscribe,
     load,
     unload() {
       const release = releaseContext();

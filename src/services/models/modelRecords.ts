@@ -1,5 +1,6 @@
 import { modelSchema, type Model } from '../../types/model';
 import type { KeyValueStorage, Unsubscribe } from '../../types/platform';
+import { createEmitter } from '../../utils/emitter';
 import { createRecordCollection } from '../storage/recordCollection';
 
 /** The models that are on the phone, whole or in part. An absent model has no record. */
@@ -18,16 +19,12 @@ export interface ModelRecords {
 export function createModelRecords(storage: KeyValueStorage): ModelRecords {
   const collection = createRecordCollection(storage, 'model', modelSchema);
   const models = new Map(collection.readMany().map(model => [model.id, model]));
-  const listeners = new Set<() => void>();
-
-  function notifyListeners(): void {
-    listeners.forEach(listener => listener());
-  }
+  const changeEmitter = createEmitter();
 
   function save(model: Model): void {
     // Memory changes first, so that a download still pauses when the disk is too full for the write.
     models.set(model.id, model);
-    notifyListeners();
+    changeEmitter.emit();
     collection.save(model);
   }
 
@@ -45,11 +42,8 @@ export function createModelRecords(storage: KeyValueStorage): ModelRecords {
     remove(id) {
       collection.remove(id);
       models.delete(id);
-      notifyListeners();
+      changeEmitter.emit();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changeEmitter.subscribe,
   };
 }

@@ -4,6 +4,7 @@ import {
   type RequestPurpose,
 } from '../../types/network';
 import type { AppServices } from '../../types/services';
+import { createEmitter } from '../../utils/emitter';
 import { createId } from '../../utils/id';
 import { createRecordCollection } from '../storage/recordCollection';
 
@@ -31,11 +32,7 @@ export function createNetworkLog({ storage, clock }: AppServices): NetworkLog {
     'networkLog',
     networkLogEntrySchema,
   );
-  const listeners = new Set<() => void>();
-
-  function notifyListeners(): void {
-    listeners.forEach(listener => listener());
-  }
+  const changeEmitter = createEmitter();
 
   function findDownloadEntry(host: string): NetworkLogEntry | undefined {
     return entries
@@ -69,7 +66,7 @@ export function createNetworkLog({ storage, clock }: AppServices): NetworkLog {
         createEntry(host, purpose);
       entries.save({ ...entry, requestCount: entry.requestCount + 1 });
       entries.remove(...entries.getIds().slice(0, -MAX_LOG_ENTRY_COUNT));
-      notifyListeners();
+      changeEmitter.emit();
       return (receivedBytes, hasFailed) => {
         const latest = entries.read(entry.id);
         if (latest !== undefined) {
@@ -78,18 +75,15 @@ export function createNetworkLog({ storage, clock }: AppServices): NetworkLog {
             receivedBytes: latest.receivedBytes + receivedBytes,
             hasFailed,
           });
-          notifyListeners();
+          changeEmitter.emit();
         }
       };
     },
     readEntries: () => entries.readMany().reverse(),
     clear() {
       entries.remove(...entries.getIds());
-      notifyListeners();
+      changeEmitter.emit();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changeEmitter.subscribe,
   };
 }

@@ -17,7 +17,7 @@ export const READ_SKILL_TOOL = {
   },
 } satisfies Omit<SkillTool, 'kind'>;
 
-export function hasInstructions(skill: Skill): boolean {
+function hasInstructions(skill: Skill): boolean {
   return skill.manifest.instructions !== undefined;
 }
 

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../src/types/platform';
+import type { Unsubscribe } from '../types/platform';
 
 export interface Emitter<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
@@ -12,6 +12,6 @@ export function createEmitter<Value = void>(): Emitter<Value> {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    emit: value => [...listeners].forEach(listener => listener(value)),
+    emit: value => listeners.forEach(listener => listener(value)),
   };
 }

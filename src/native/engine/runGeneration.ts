@@ -65,7 +65,7 @@ function readToolCall(
     : MALFORMED_CALL;
 }
 
-export async function generateReply(
+export async function runGeneration(
   model: LoadedModel,
   request: GenerationRequest,
   prompt: RenderedPrompt,
