@@ -25,7 +25,8 @@ export interface ConversationRepository {
     conversationId: string,
     lastKeptId: string,
   ): Promise<void>;
-  removeConversation(conversationId: string): Promise<void>;
+  /** The records are gone when this returns; the promise covers their files. */
+  removeConversations(ids: string[]): Promise<void>;
 }
 
 export function createConversationRepository(
@@ -83,16 +84,17 @@ export function createConversationRepository(
         ids.includes(lastKeptId) ? ids.slice(ids.indexOf(lastKeptId) + 1) : [],
       );
     },
-    async removeConversation(conversationId) {
-      const imageUri = conversations.read(conversationId)?.imageUri;
-      const messageRemoval = removeMessages(
-        conversationId,
-        getMessages(conversationId).getIds(),
+    async removeConversations(ids) {
+      const imageUris = conversations
+        .readMany(ids)
+        .flatMap(conversation => conversation.imageUri ?? []);
+      const messageRemovals = ids.map(id =>
+        removeMessages(id, getMessages(id).getIds()),
       );
-      conversations.remove(conversationId);
+      conversations.remove(...ids);
       await Promise.all([
-        messageRemoval,
-        imageUri && fileSystem.remove(imageUri),
+        ...messageRemovals,
+        ...imageUris.map(imageUri => fileSystem.remove(imageUri)),
       ]);
     },
   };

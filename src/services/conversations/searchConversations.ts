@@ -34,6 +34,8 @@ export async function searchConversations(
 ): Promise<SearchMatch[]> {
   const normalizedQuery = normalizeForSearch(query.trim());
   const matches: SearchMatch[] = [];
+  // The first slice does not extend the block that renders the keystroke.
+  await waitForTimeout(0);
   let sliceStartMs = clock.getUptimeMs();
 
   async function yieldWhenSliceIsOver(): Promise<void> {

@@ -1,11 +1,14 @@
 import { searchConversations } from '../../services/conversations/searchConversations';
 import type { Conversation } from '../../types/conversation';
 import { reportFailure } from '../reportFailure';
+import { chunkItems } from '../../utils/chunkItems';
 import type { ConversationScope } from './conversationScope';
 import type { ConversationState } from './conversationState';
 import { readMessages, readNewConversationState } from './openActions';
 
 const HISTORY_PAGE_SIZE = 40;
+/** Each batch rewrites the index once, and blocks until its records are gone. */
+const DELETION_BATCH_SIZE = 50;
 
 type HistoryActions = Pick<
   ConversationState,
@@ -39,16 +42,20 @@ export function updateConversation(
 export function createHistoryActions(scope: ConversationScope): HistoryActions {
   const { context, store, repository, drafts, activeReplies } = scope;
 
-  async function deleteConversation(id: string): Promise<void> {
-    activeReplies.get(id)?.abort();
-    drafts.writeText(id, '');
+  async function deleteConversations(ids: string[]): Promise<void> {
+    for (const id of ids) {
+      activeReplies.get(id)?.abort();
+      drafts.writeText(id, '');
+    }
     const removal = Promise.all([
-      repository.removeConversation(id),
-      context.promptCache.removeConversation(id),
+      repository.removeConversations(ids),
+      ...ids.map(id => context.promptCache.removeConversation(id)),
     ]);
+    const deletedIds = new Set<string | undefined>(ids);
     store.setState(state => ({
-      ...(state.conversation?.id === id && readNewConversationState(scope)),
-      history: state.history.filter(entry => entry.id !== id),
+      ...(deletedIds.has(state.conversation?.id) &&
+        readNewConversationState(scope)),
+      history: state.history.filter(entry => !deletedIds.has(entry.id)),
     }));
     await removal;
   }
@@ -75,10 +82,11 @@ export function createHistoryActions(scope: ConversationScope): HistoryActions {
       reportFailure(context.notices, () =>
         updateConversation(scope, id, { title: title.trim() }),
       ),
-    deleteConversation,
+    deleteConversation: id => deleteConversations([id]),
     async deleteAllConversations() {
-      for (const id of repository.conversations.getIds()) {
-        await deleteConversation(id);
+      const ids = repository.conversations.getIds();
+      for (const batchIds of chunkItems(ids, DELETION_BATCH_SIZE)) {
+        await deleteConversations(batchIds);
       }
       store.getState().startConversation();
       store.setState({ hasMoreHistory: false });

@@ -1,6 +1,13 @@
+import type { ListRenderItem } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../hooks/useAppContext';
@@ -61,22 +68,26 @@ export function HistoryList({ task, onOpen }: HistoryListProps): ReactElement {
     }
   };
 
-  const renderItem = ({ item }: { item: HistoryItem }): ReactElement =>
-    item.kind === 'heading' ? (
-      <SectionHeading title={item.title} style={styles.heading} />
-    ) : (
-      <HistoryRow
-        {...item}
-        isSelected={item.conversation.id === openId}
-        onPress={() => {
-          store.getState().openConversation(item.conversation.id);
-          onOpen?.();
-        }}
-        onMenuPress={() =>
-          setMenu({ conversation: item.conversation, isOpen: true })
-        }
-      />
-    );
+  // With a stable identity, a keystroke in the search field renders no row.
+  const renderItem = useCallback<ListRenderItem<HistoryItem>>(
+    ({ item }) =>
+      item.kind === 'heading' ? (
+        <SectionHeading title={item.title} style={styles.heading} />
+      ) : (
+        <HistoryRow
+          {...item}
+          isSelected={item.conversation.id === openId}
+          onPress={() => {
+            store.getState().openConversation(item.conversation.id);
+            onOpen?.();
+          }}
+          onMenuPress={() =>
+            setMenu({ conversation: item.conversation, isOpen: true })
+          }
+        />
+      ),
+    [store, openId, onOpen],
+  );
 
   const emptyState =
     query === '' ? (

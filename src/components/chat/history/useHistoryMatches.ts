@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useAppStore } from '../../../hooks/useAppContext';
 import {
   useConversation,
@@ -31,7 +31,8 @@ export function useHistoryMatches(
       .searchHistory(query, controller.signal)
       .then(matches => {
         if (!controller.signal.aborted) {
-          setSearchMatches(matches);
+          // React renders a transition in slices, between which it handles keystrokes.
+          startTransition(() => setSearchMatches(matches));
         }
       }, showError);
     return () => controller.abort();

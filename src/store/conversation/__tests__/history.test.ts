@@ -110,3 +110,16 @@ test('leaves no record of a conversation that is deleted mid-reply', async () =>
     [],
   );
 });
+
+test('deletes all of 120 conversations', async () => {
+  const chat = await startChat();
+  await createConversations(chat, Array(120).fill('Hello'));
+
+  await chat.getChat().deleteAllConversations();
+
+  expect(
+    chat.services.storage
+      .getAllKeys()
+      .filter(key => /conversation|message/.test(key)),
+  ).toEqual([]);
+});
