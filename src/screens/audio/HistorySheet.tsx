@@ -1,16 +1,18 @@
+import type { ListRenderItem } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { Sheet } from '../../components/shared/Sheet';
 import { useAppStore } from '../../hooks/useAppContext';
-import { createTranscriptSearch } from '../../services/audio/transcriptText';
 import { SPACING } from '../../theme/tokens';
+import type { Transcript } from '../../types/transcript';
 import { SearchableList } from './SearchableList';
 import { TranscriptCard } from './TranscriptCard';
 import { useScribeActions } from './useScribeActions';
+import { useTranscriptMatches } from './useTranscriptMatches';
 
 const PAGE_SIZE = 30;
 
@@ -44,14 +46,19 @@ function TranscriptList({ onOpen }: { onOpen: () => void }): ReactElement {
   const { loadTranscripts } = useScribeActions();
   const transcripts = useAppStore('transcripts', state => state.transcripts);
   const [query, setQuery] = useState('');
-  const searchTranscripts = useMemo(
-    () => createTranscriptSearch(transcripts),
-    [transcripts],
+  const { matches, isSearching } = useTranscriptMatches(query);
+  // With a stable identity, a keystroke renders only the rows that change.
+  const renderItem = useCallback<ListRenderItem<Transcript>>(
+    ({ item }) => (
+      <View style={styles.item}>
+        <TranscriptCard transcript={item} onOpen={onOpen} />
+      </View>
+    ),
+    [onOpen],
   );
-  const matches = useMemo(
-    () => searchTranscripts(query),
-    [searchTranscripts, query],
-  );
+
+  const loadNextPage = (): void =>
+    loadTranscripts(transcripts.length + PAGE_SIZE);
 
   useEffect(() => loadTranscripts(PAGE_SIZE), [loadTranscripts]);
 
@@ -70,26 +77,21 @@ function TranscriptList({ onOpen }: { onOpen: () => void }): ReactElement {
     <SearchableList
       searchLabel={t('list.search')}
       query={query}
-      onQueryChange={text => {
-        loadTranscripts(Infinity);
-        setQuery(text);
-      }}
+      onQueryChange={setQuery}
       data={matches}
       keyExtractor={transcript => transcript.id}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          <TranscriptCard transcript={item} onOpen={onOpen} />
-        </View>
-      )}
-      onEndReached={() => loadTranscripts(transcripts.length + PAGE_SIZE)}
+      renderItem={renderItem}
+      onEndReached={isSearching ? undefined : loadNextPage}
       ListEmptyComponent={
-        <EmptyState
-          variant="inline"
-          icon={SearchX}
-          accent="audio"
-          title={t('list.noMatchTitle')}
-          message={t('list.noMatchMessage')}
-        />
+        isSearching ? null : (
+          <EmptyState
+            variant="inline"
+            icon={SearchX}
+            accent="audio"
+            title={t('list.noMatchTitle')}
+            message={t('list.noMatchMessage')}
+          />
+        )
       }
     />
   );

@@ -8,14 +8,21 @@ export function downmixRange(
   audio: DecodedAudio,
   { startFrame, frameCount }: FrameRange,
 ): Int16Array {
+  const readChannel = (channelIndex: number): Float32Array =>
+    audio.readChannel(channelIndex, startFrame, frameCount);
+  // The second channel is added in the conversion loop, so mono and stereo take one pass.
   const sums = new Float32Array(frameCount);
-  sums.set(audio.readChannel(0, startFrame, frameCount));
+  const secondChannel = new Float32Array(frameCount);
+  sums.set(readChannel(0));
+  if (audio.channelCount > 1) {
+    secondChannel.set(readChannel(1));
+  }
   for (
-    let channelIndex = 1;
+    let channelIndex = 2;
     channelIndex < audio.channelCount;
     channelIndex += 1
   ) {
-    const channel = audio.readChannel(channelIndex, startFrame, frameCount);
+    const channel = readChannel(channelIndex);
     for (let index = 0; index < frameCount; index += 1) {
       sums[index]! += channel[index]!;
     }
@@ -26,7 +33,7 @@ export function downmixRange(
   const limit = MAX_SAMPLE_VALUE;
   for (let index = 0; index < frameCount; index += 1) {
     // A lossy decoder overshoots full scale, which would wrap around. Hermes does not inline Math.min and Math.max.
-    const value = sums[index]! * gain;
+    const value = (sums[index]! + secondChannel[index]!) * gain;
     samples[index] = value > limit ? limit : value < -limit ? -limit : value;
   }
   return samples;

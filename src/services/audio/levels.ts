@@ -5,6 +5,8 @@ export const WAVEFORM_BAR_COUNT = 50;
 /** A level describes 50 ms. */
 export const LEVEL_FRAMES = SAMPLE_RATE / 20;
 
+/** A level is estimated from every fifth sample. */
+const SAMPLE_STRIDE = 5;
 const LEVELS_PER_RECORDING_BAR =
   MAX_CHUNK_FRAMES / LEVEL_FRAMES / WAVEFORM_BAR_COUNT;
 /** -60 dBFS, well below a whisper at arm's length. */
@@ -18,11 +20,12 @@ export function measureLevels(samples: Int16Array): number[] {
   for (let start = 0; start < samples.length; start += LEVEL_FRAMES) {
     const end = Math.min(start + LEVEL_FRAMES, samples.length);
     let squareSum = 0;
-    for (let index = start; index < end; index += 1) {
+    for (let index = start; index < end; index += SAMPLE_STRIDE) {
       const sample = samples[index]!;
       squareSum += sample * sample;
     }
-    levels.push(Math.sqrt(squareSum / (end - start)) / MAX_SAMPLE_VALUE);
+    const sampleCount = Math.ceil((end - start) / SAMPLE_STRIDE);
+    levels.push(Math.sqrt(squareSum / sampleCount) / MAX_SAMPLE_VALUE);
   }
   return levels;
 }

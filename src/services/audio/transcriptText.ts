@@ -38,20 +38,24 @@ export function replaceChunk(
 }
 
 /** Returns a search that finds the transcripts whose text or file name contains every word of a query. */
-export function createTranscriptSearch(
+export function createTranscriptSearch(): (
   transcripts: Transcript[],
-): (query: string) => Transcript[] {
-  let searchTexts: string[] | undefined;
-  return query => {
-    const words = normalizeForSearch(query).match(/\S+/g);
-    if (words === null) {
-      return transcripts;
-    }
-    searchTexts ??= transcripts.map(({ text, fileName = '' }) =>
-      normalizeForSearch(`${fileName} ${text}`),
-    );
-    return transcripts.filter((_, index) =>
-      words.every(word => searchTexts?.[index]?.includes(word)),
+  query: string,
+) => Transcript[] {
+  const searchTexts = new WeakMap<Transcript, string>();
+
+  function getSearchText(transcript: Transcript): string {
+    const { text, fileName = '' } = transcript;
+    const searchText =
+      searchTexts.get(transcript) ?? normalizeForSearch(`${fileName} ${text}`);
+    searchTexts.set(transcript, searchText);
+    return searchText;
+  }
+
+  return (transcripts, query) => {
+    const words = normalizeForSearch(query).match(/\S+/g) ?? [];
+    return transcripts.filter(transcript =>
+      words.every(word => getSearchText(transcript).includes(word)),
     );
   };
 }
