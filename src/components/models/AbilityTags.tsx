@@ -4,17 +4,11 @@ import Image from 'lucide-react-native/icons/image';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADII, SPACING } from '../../theme/tokens';
-import { FONTS } from '../../theme/typography';
 import type { Model } from '../../types/model';
-import { AppText } from '../shared/AppText';
-import { Icon } from '../visual/Icon';
+import { TagList } from './TagList';
 
 export function AbilityTags({ model }: { model: Model }): ReactElement | null {
   const { t } = useTranslation('models');
-  const styles = useStyles();
   const abilities = [
     {
       label: t('abilities.thinking'),
@@ -38,33 +32,5 @@ export function AbilityTags({ model }: { model: Model }): ReactElement | null {
     },
   ].filter(ability => ability.isSupported);
 
-  if (abilities.length === 0) {
-    return null;
-  }
-  return (
-    <View style={styles.row}>
-      {abilities.map(({ label, icon }) => (
-        <View key={label} style={styles.tag}>
-          <Icon icon={icon} size={12} tone="muted" />
-          <AppText variant="caption" tone="muted" style={styles.label}>
-            {label}
-          </AppText>
-        </View>
-      ))}
-    </View>
-  );
+  return abilities.length === 0 ? null : <TagList tags={abilities} />;
 }
-
-const useStyles = createThemedStyles(({ accents }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  tag: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingHorizontal: 7,
-    paddingVertical: 2,
-    borderRadius: RADII.tag,
-    backgroundColor: accents.neutral.tint,
-  },
-  label: { fontFamily: FONTS.medium },
-}));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import type { Tone } from '../../theme/themes';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
@@ -17,6 +18,7 @@ export function CardActionRow({
   tone = 'muted',
   actions,
 }: CardActionRowProps): ReactElement {
+  useIosAnnouncement(tone === 'error' ? note : undefined);
   return (
     <View style={styles.row}>
       {note !== undefined && (

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppContext';
@@ -11,8 +12,10 @@ import {
 import { SPACING } from '../../theme/tokens';
 import type { Model } from '../../types/model';
 import { formatBytes } from '../../utils/format';
+import { joinFigures } from '../../utils/joinFigures';
 import { AppText } from '../shared/AppText';
 import type { ButtonProps } from '../shared/Button';
+import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { ProgressBar } from '../visual/ProgressBar';
 import { CardActionRow } from './CardActionRow';
 import { STATUS_ACCENTS } from './ModelStatusPill';
@@ -41,6 +44,9 @@ export function DownloadProgress({ model }: { model: Model }): ReactElement {
   const pauseDownload = useAppStore('models', state => state.pauseDownload);
   const cancelDownload = useAppStore('models', state => state.cancelDownload);
 
+  // An id, not a flag: a list reuses this component for other models.
+  const [cancellingId, setCancellingId] = useState<string | null>(null);
+
   const receivedBytes = getReceivedBytes(model, transfer);
   const figures = [
     t('download.amount', {
@@ -68,7 +74,7 @@ export function DownloadProgress({ model }: { model: Model }): ReactElement {
   const cancel = {
     label: tCommon('cancel'),
     'aria-label': t('download.cancelLabel', { name }),
-    onPress: () => cancelDownload(id),
+    onPress: () => setCancellingId(id),
   };
   const errorText = error && getErrorText(error);
   const controlsByStatus: Partial<
@@ -99,11 +105,22 @@ export function DownloadProgress({ model }: { model: Model }): ReactElement {
         accent={STATUS_ACCENTS[status]}
       />
       <AppText variant="mono" tone="muted">
-        {figures.join(' · ')}
+        {joinFigures(figures)}
       </AppText>
       <CardActionRow
         note={note}
         actions={action ? [action, cancel] : [cancel]}
+      />
+      <ConfirmSheet
+        isDestructive
+        isOpen={cancellingId === id}
+        icon={Trash}
+        title={t('download.cancelTitle', { name })}
+        message={t('download.cancelMessage')}
+        confirmLabel={t('download.cancelConfirm')}
+        cancelLabel={t('download.cancelKeep')}
+        onConfirm={() => cancelDownload(id)}
+        onClose={() => setCancellingId(null)}
       />
     </View>
   );

@@ -77,6 +77,7 @@ export function InterruptedLoadPanel(): ReactElement | null {
         ...remedies,
         {
           label: t('interruptedLoad.dismiss'),
+          variant: 'text',
           onPress: dismissInterruptedLoad,
         },
       ]}

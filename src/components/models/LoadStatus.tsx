@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useErrorText } from '../../hooks/useErrorText';
+import { useIosAnnouncement } from '../../hooks/useIosAnnouncement';
 import { SPACING } from '../../theme/tokens';
 import type { Model } from '../../types/model';
 import { ProgressBar } from '../visual/ProgressBar';
@@ -21,6 +22,9 @@ export function LoadStatus({ onRetry }: LoadStatusProps): ReactElement | null {
   const unloadModel = useAppStore('session', state => state.unloadModel);
   const showError = useAppStore('notices', state => state.showError);
 
+  useIosAnnouncement(
+    session.status === 'loading' && session.isSlow ? t('load.slow') : undefined,
+  );
   if (session.status === 'idle' || session.status === 'ready') {
     return null;
   }

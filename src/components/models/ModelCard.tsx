@@ -79,7 +79,7 @@ export function ModelCard({
             </AppText>
             {status !== 'absent' && <ModelStatusPill model={model} />}
           </View>
-          <AppText variant="mono" tone="muted">
+          <AppText variant="mono" tone="muted" style={styles.figures}>
             {figures}
           </AppText>
         </View>
@@ -118,6 +118,7 @@ const useStyles = createThemedStyles(({ accents }) => ({
     columnGap: SPACING.sm,
   },
   name: { flexShrink: 1 },
+  figures: { marginTop: 2 },
   besideButton: { marginRight: MIN_TOUCH_SIZE },
   downloadButton: { position: 'absolute', top: 10, right: 10 },
 }));

@@ -17,16 +17,16 @@ export function ModelCondition({
 }: {
   model: Model;
 }): ReactElement | null {
-  const { t } = useTranslation('models');
+  const { t } = useTranslation(['models', 'common']);
   const getErrorText = useErrorText();
   const { totalMemoryBytes } = useServices().device;
   const status = useModelStatus(model);
   const startDownload = useAppStore('models', state => state.startDownload);
   const cancelDownload = useAppStore('models', state => state.cancelDownload);
   const { id, name } = model;
-  const tryAgain = {
-    label: t('download.tryAgain'),
-    'aria-label': t('download.tryAgainLabel', { name }),
+  const retry = {
+    label: t('common:retry'),
+    'aria-label': t('download.retryLabel', { name }),
     onPress: () => startDownload(id),
   };
 
@@ -52,7 +52,7 @@ export function ModelCondition({
       <CardActionRow
         note={model.error && getErrorText(model.error)}
         tone="error"
-        actions={[tryAgain, remove]}
+        actions={[retry, remove]}
       />
     );
   }
@@ -61,7 +61,7 @@ export function ModelCondition({
       <CardActionRow
         note={t('download.textOnly')}
         tone="warning"
-        actions={[tryAgain]}
+        actions={[retry]}
       />
     );
   }

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
   // The touch target is taller than the row.
   link: { flexShrink: 1, marginVertical: -SPACING.md },
 });

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppStore } from '../../hooks/useAppContext';
 import { SPACING } from '../../theme/tokens';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import type { Model, Task } from '../../types/model';
 import { AppText } from '../shared/AppText';
 import { Button, type ButtonProps } from '../shared/Button';
@@ -82,6 +81,7 @@ function usePromptContent({
 /** Fills a task screen that has no loaded model. */
 export function ModelPrompt(props: ModelPromptProps): ReactElement {
   const { task, pendingModel, hasUsableModel } = props;
+  const { t } = useTranslation('models');
   const loadModel = useLoadModel();
   const content = usePromptContent(props);
   const download = useAppStore('models', ({ models }) =>
@@ -90,52 +90,58 @@ export function ModelPrompt(props: ModelPromptProps): ReactElement {
     ),
   );
 
-  let panel: ReactElement | undefined;
-  if (pendingModel !== null) {
-    panel = (
-      <Panel>
-        <LoadStatus onRetry={loadModel} />
-      </Panel>
-    );
-  } else if (download !== undefined && !hasUsableModel) {
-    panel = (
-      <Panel>
-        <AppText variant="title">{download.name}</AppText>
-        <DownloadProgress model={download} />
-      </Panel>
+  if (download !== undefined && pendingModel === null && !hasUsableModel) {
+    return (
+      <EmptyState
+        {...TASK_VISUALS[task]}
+        title={t('frame.downloadingTitle')}
+        message={t('frame.downloadingMessage')}
+      >
+        <Panel>
+          <AppText variant="title">{download.name}</AppText>
+          <DownloadProgress model={download} />
+        </Panel>
+        {content.action && <Button {...content.action} variant="outlined" />}
+      </EmptyState>
     );
   }
   return (
     <EmptyState {...TASK_VISUALS[task]} {...content}>
-      {panel}
+      {pendingModel && (
+        <Panel>
+          <LoadStatus onRetry={loadModel} />
+        </Panel>
+      )}
     </EmptyState>
   );
 }
 
-/** The same prompt in the size of a bottom bar. */
+/** The same prompt in the size of a bottom bar. After a failure, the app bar offers the other models. */
 export function CompactModelPrompt(props: ModelPromptProps): ReactElement {
   const loadModel = useLoadModel();
   const { title, action } = usePromptContent(props);
-  return (
-    <View style={styles.bar}>
-      <View style={styles.row}>
-        <AppText
-          variant="label"
-          role="heading"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.title}
-        >
+  if (props.pendingModel !== null) {
+    return (
+      <View style={styles.bar}>
+        <AppText variant="label" role="heading">
           {title}
         </AppText>
-        {action && <Button {...action} style={styles.action} />}
+        <LoadStatus onRetry={loadModel} />
       </View>
-      {props.pendingModel !== null && <LoadStatus onRetry={loadModel} />}
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <AppText variant="label" role="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: SPACING.sm },
+  bar: { gap: SPACING.xs, paddingBottom: SPACING.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,6 +15,7 @@ import { ProgressBar } from '../../components/visual/ProgressBar';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useStorageCapacity } from '../../hooks/useStorageCapacity';
 import { SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import { formatBytes } from '../../utils/format';
 
 function StorageLine(): ReactElement {
@@ -54,13 +55,14 @@ export function HomeBanner({
   isLoadStatusVisible: boolean;
 }): ReactElement {
   const { t } = useTranslation('home');
+  const { isWide } = useBreakpoint();
   const loadModel = useLoadModel();
   const model = useAppStore('session', ({ session }) =>
     session.status === 'idle' ? null : session.model,
   );
 
   return (
-    <Panel style={styles.banner}>
+    <Panel style={[styles.banner, isWide && styles.fill]}>
       <View style={styles.row}>
         <IconCircle
           icon={Cpu}
@@ -86,7 +88,7 @@ export function HomeBanner({
 }
 
 const styles = StyleSheet.create({
-  banner: { gap: 10 },
+  banner: { gap: 10, justifyContent: 'space-between' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   wrappingRow: {
     flexDirection: 'row',

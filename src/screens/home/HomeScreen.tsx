@@ -1,7 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type {
   RootScreenProps,
   RootStackParamList,
@@ -14,6 +14,8 @@ import { ModelPickerSheet } from '../../components/models/ModelPickerSheet';
 import { ClocheLogo } from '../../components/visual/ClocheLogo';
 import { useAppContext } from '../../hooks/useAppContext';
 import { isModelUsable } from '../../services/models/modelList';
+import { SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import type { Task } from '../../types/model';
 import { HomeBanner } from './HomeBanner';
 import { RecommendationCard } from './RecommendationCard';
@@ -33,6 +35,7 @@ export function HomeScreen({
   navigation,
 }: RootScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation('home');
+  const { isWide } = useBreakpoint();
   const { services, stores } = useAppContext();
   const [picker, setPicker] = useState<{ task: Task; isOpen: boolean }>({
     task: 'chat',
@@ -81,8 +84,10 @@ export function HomeScreen({
     >
       <ScreenScroll contentContainerStyle={styles.content}>
         <InterruptedLoadPanel />
-        <HomeBanner isLoadStatusVisible={!picker.isOpen} />
-        <RecommendationCard />
+        <View style={[styles.panels, isWide && styles.row]}>
+          <HomeBanner isLoadStatusVisible={!picker.isOpen} />
+          <RecommendationCard />
+        </View>
         <TileGrid
           onOpenTask={openTask}
           onOpenModels={() => navigation.navigate('Models')}
@@ -99,4 +104,6 @@ export function HomeScreen({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  panels: { gap: SPACING.md },
+  row: { flexDirection: 'row' },
 });

@@ -11,12 +11,14 @@ import { Panel } from '../../components/shared/Panel';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
 import { recommendModel } from '../../services/models/modelList';
 import { SPACING } from '../../theme/tokens';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import { formatBytes } from '../../utils/format';
 
 /** Offers the best model that fits, and follows the first download. Null once a model is ready. */
 export function RecommendationCard(): ReactElement | null {
   const { t } = useTranslation(['home', 'models']);
   const { totalMemoryBytes } = useServices().device;
+  const { isWide } = useBreakpoint();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const models = useAppStore('models', state => state.models);
   const model =
@@ -28,7 +30,7 @@ export function RecommendationCard(): ReactElement | null {
   }
   const isAbsent = model.state === 'absent';
   return (
-    <Panel accent="primary">
+    <Panel accent="primary" style={isWide && styles.fill}>
       <View>
         <AppText variant="overline" tone="primary">
           {t(
@@ -80,5 +82,6 @@ const styles = StyleSheet.create({
     marginTop: 2,
   },
   name: { flexShrink: 1 },
-  button: { marginTop: SPACING.xs, maxWidth: 400 },
+  button: { marginTop: SPACING.xs },
+  fill: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/shared/AppText';
 import { Chip } from '../../components/shared/Chip';
 import { Divider } from '../../components/shared/Divider';
+import { ErrorText } from '../../components/shared/ErrorText';
 import { IconButton } from '../../components/shared/IconButton';
 import { ListRow } from '../../components/shared/ListRow';
 import { Panel } from '../../components/shared/Panel';
@@ -117,11 +118,7 @@ export function ImportForm({
             />
           ))}
         </View>
-        {errors.tasks !== undefined && (
-          <AppText variant="caption" tone="error" role="alert">
-            {errors.tasks}
-          </AppText>
-        )}
+        {errors.tasks !== undefined && <ErrorText text={errors.tasks} />}
       </View>
       <TextField
         label={t('import.contextLength')}

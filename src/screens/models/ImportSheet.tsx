@@ -1,5 +1,5 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/shared/Button';
@@ -9,6 +9,7 @@ import { NoticePanel } from '../../components/shared/NoticePanel';
 import { Panel } from '../../components/shared/Panel';
 import { Sheet } from '../../components/shared/Sheet';
 import { PulsingDots } from '../../components/visual/PulsingDots';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useErrorText } from '../../hooks/useErrorText';
 import { ImportForm } from './ImportForm';
@@ -30,6 +31,10 @@ export function ImportSheet(): ReactElement {
   } = modelImport ?? {};
   const form = useImportForm(draft);
   const isCopying = copyingFileName !== null;
+  const copyingText = isCopying
+    ? t('import.copying', { fileName: copyingFileName })
+    : null;
+  useAnnouncement(copyingText);
   const hasWorkToLose = draft !== null || isCopying;
 
   let footer = (
@@ -65,10 +70,10 @@ export function ImportSheet(): ReactElement {
           hasWorkToLose ? () => setIsConfirmingDiscard(true) : discardImport
         }
       >
-        {isCopying && (
-          <Panel accent="primary" aria-live="polite">
+        {copyingText !== null && (
+          <Panel accent="primary">
             <ListRow
-              title={t('import.copying', { fileName: copyingFileName })}
+              title={copyingText}
               description={t('import.copyingHint')}
               trailing={<PulsingDots tone="primary" />}
             />

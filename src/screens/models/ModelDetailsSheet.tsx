@@ -10,12 +10,14 @@ import {
   ModelFact,
   SourceFact,
 } from '../../components/models/ModelFact';
+import { TagList } from '../../components/models/TagList';
 import { useSessionStatus } from '../../components/models/useModelStatus';
 import { AppText } from '../../components/shared/AppText';
 import { Button } from '../../components/shared/Button';
 import { Panel } from '../../components/shared/Panel';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { Sheet } from '../../components/shared/Sheet';
+import { TASK_VISUALS } from '../../components/visual/taskVisuals';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
 import {
   getMemoryLimitBytes,
@@ -103,9 +105,13 @@ function ModelDetails({ model }: { model: Model }): ReactElement {
         )}
       </Panel>
       <SectionHeading title={t('details.tasks')} />
-      <AppText>
-        {model.tasks.map(task => t(`common:tasks.${task}`)).join(', ')}
-      </AppText>
+      <TagList
+        tags={model.tasks.map(task => ({
+          label: t(`common:tasks.${task}`),
+          icon: TASK_VISUALS[task].icon,
+          accent: task,
+        }))}
+      />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
 import Globe from 'lucide-react-native/icons/globe';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -10,6 +9,7 @@ import { Panel } from '../../components/shared/Panel';
 import { SearchField } from '../../components/shared/SearchField';
 import { SectionHeading } from '../../components/shared/SectionHeading';
 import { SegmentedControl } from '../../components/shared/SegmentedControl';
+import { VirtualList } from '../../components/shared/VirtualList';
 import { TASK_VISUALS } from '../../components/visual/taskVisuals';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
 import { SPACING } from '../../theme/tokens';
@@ -57,10 +57,8 @@ export function ModelList({
   const emptyCause =
     query.trim() !== '' || filter === 'all' ? 'search' : filter;
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.kind}

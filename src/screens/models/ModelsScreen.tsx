@@ -1,6 +1,6 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../app/navigation/types';

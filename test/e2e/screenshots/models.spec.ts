@@ -87,7 +87,7 @@ test('download states', async ({ page }) => {
   await getButton(page, 'Models').click();
   await captureState(page, 'models-catalog');
   await download(page, 'Qwen3 0.6B');
-  await expect(getButton(page, 'Try Qwen3 0.6B again')).toBeVisible();
+  await expect(getButton(page, 'Retry download of Qwen3 0.6B')).toBeVisible();
   await slowDownTransfers(page);
   await download(page, 'Qwen3 1.7B');
   await download(page, 'Gemma 3 1B');
@@ -97,6 +97,13 @@ test('download states', async ({ page }) => {
     window.standIns.network.setStatus({ isOnline: false }),
   );
   await captureState(page, 'models-offline');
+  // The question closes when its card moves to another column.
+  await captureState(page, 'models-cancel-download', async () => {
+    if (await page.getByRole('dialog').isHidden()) {
+      await getButton(page, 'Cancel download of Qwen3 1.7B').click();
+      await getButton(page, 'Keep it').click({ trial: true });
+    }
+  });
 });
 
 test('import', async ({ page }) => {
@@ -168,7 +175,7 @@ test('text-only model', async ({ page }) => {
   });
   await getButton(page, 'Models').click();
   await download(page, 'Gemma 4 E2B');
-  await expect(getButton(page, 'Try Gemma 4 E2B again')).toBeVisible({
+  await expect(getButton(page, 'Retry download of Gemma 4 E2B')).toBeVisible({
     timeout: 30_000,
   });
   await captureState(page, 'models-text-only');
@@ -200,4 +207,24 @@ test('loading inside a task', async ({ page }) => {
   await captureState(page, 'task-loading');
   await getButton(page, 'Cancel').click();
   await captureState(page, 'task-choose-model');
+});
+
+test('a load that fails or is slow beside saved work', async ({ page }) => {
+  await page.clock.install();
+  await launchApp(page, ['history']);
+  await openTask(page, 'Prompt Lab');
+  await getButton(page, 'Run 4').click();
+  await page.evaluate(() => window.standIns.engine.failNext('load'));
+  await getButton(page, 'Change model').click();
+  await getButton(page, 'Qwen3 0.6B').click();
+  await getButton(page, 'Close').click();
+  await captureState(page, 'task-bar-load-failed');
+
+  await page.evaluate(() => void window.standIns.engine.holdNext('load'));
+  await getButton(page, 'Retry').click();
+  await page.clock.fastForward('01:31');
+  await captureState(page, 'task-bar-load-slow');
+
+  await getButton(page, 'Cancel').click();
+  await captureState(page, 'task-bar-choose-model');
 });

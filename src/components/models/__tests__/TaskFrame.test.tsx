@@ -55,3 +55,14 @@ test('offers another model after a load has failed', async () => {
     screen.getByRole('button', { name: 'Choose another model' }),
   ).toBeOnTheScreen();
 });
+
+test('follows the first download instead of asking for one', async () => {
+  const { user, services } = await renderApp();
+  services.transport.addFault({ kind: 'stall', offsetBytes: 1e9 });
+  await pressButton(user, 'Download Gemma 4 E2B');
+  await pressButton(user, 'Download');
+
+  await pressTile(user, 'AI Chat');
+
+  expect(screen.getByText('Your model is on its way')).toBeOnTheScreen();
+});

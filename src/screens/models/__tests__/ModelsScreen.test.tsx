@@ -70,6 +70,20 @@ describe('downloads', () => {
     expect(screen.getByText('Ready')).toBeOnTheScreen();
   });
 
+  test('a cancelled download is deleted only after the confirmation', async () => {
+    const { user, services } = await openModels(({ transport }) =>
+      transport.addFault({ kind: 'stall', offsetBytes: 1e9 }),
+    );
+    await pressButton(user, 'Download Gemma 4 E2B');
+    await pressButton(user, 'Download');
+    await pressButton(user, 'Cancel download of Gemma 4 E2B');
+    expect(services.fileSystem.getPaths('models')).not.toEqual([]);
+
+    await pressButton(user, 'Delete download');
+
+    expect(services.fileSystem.getPaths('models')).toEqual([]);
+  });
+
   test('a text-only model says what is missing and can try again', async () => {
     const { user, services } = await openModels(({ hosts }) =>
       hosts.unshift(({ url }) =>
@@ -83,7 +97,7 @@ describe('downloads', () => {
     ).toBeOnTheScreen();
     services.hosts.shift();
 
-    await pressButton(user, 'Try Gemma 4 E2B again');
+    await pressButton(user, 'Retry download of Gemma 4 E2B');
 
     expect(screen.queryByText(/are missing/)).toBeNull();
   });
