@@ -7,6 +7,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useServices } from '../../hooks/useAppContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII, SPACING } from '../../theme/tokens';
+import { MAX_BAR_FONT_SCALE, MAX_FONT_SCALE } from '../../theme/typography';
 import { useBreakpoint } from '../../theme/useBreakpoint';
 import { BareInput } from '../shared/BareInput';
 import { IconButton } from '../shared/IconButton';
@@ -69,6 +70,10 @@ export function Composer({
           placeholder={placeholder}
           value={value}
           onChangeText={onChangeText}
+          // A single line cannot wrap, so larger text would clip the placeholder.
+          maxFontSizeMultiplier={
+            isSentOnReturn ? MAX_BAR_FONT_SCALE : MAX_FONT_SCALE
+          }
           multiline={!isSentOnReturn}
           enterKeyHint={isSentOnReturn ? 'send' : undefined}
           submitBehavior={isSentOnReturn ? 'submit' : 'newline'}

@@ -16,7 +16,10 @@ export function ConversationComposer({
   options,
 }: ConversationComposerProps): ReactElement {
   const draft = useConversation(task, state => state.draft);
-  const isReplying = useConversation(task, state => state.isReplying);
+  const isBusy = useConversation(
+    task,
+    state => state.isReplying || state.isCheckingLength,
+  );
   const setDraft = useConversation(task, state => state.setDraft);
   const sendMessage = useConversation(task, state => state.sendMessage);
   const stopReply = useConversation(task, state => state.stopReply);
@@ -26,7 +29,7 @@ export function ConversationComposer({
       onChangeText={setDraft}
       placeholder={placeholder}
       onSend={sendMessage}
-      isBusy={isReplying}
+      isBusy={isBusy}
       onStop={stopReply}
       options={options}
     />

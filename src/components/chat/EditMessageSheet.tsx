@@ -24,6 +24,10 @@ export function EditMessageSheet({
 }: EditMessageSheetProps): ReactElement {
   const { t } = useTranslation('chat');
   const editMessage = useConversation(task, state => state.editMessage);
+  const isCheckingLength = useConversation(
+    task,
+    state => state.isCheckingLength,
+  );
   const hasLaterTurns = useConversation(
     task,
     state =>
@@ -49,6 +53,7 @@ export function EditMessageSheet({
         footer={
           <Button
             label={t('edit.resend')}
+            isBusy={isCheckingLength}
             isDisabled={text.trim() === ''}
             onPress={
               hasLaterTurns ? () => setIsConfirming(true) : resendMessage

@@ -14,6 +14,8 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: LucideIcon;
+  /** Shows only the icon; the label remains the accessible name. */
+  isLabelHidden?: boolean;
   /** Draws the chip in `accent`. Every role but `button` also reports it as checked. */
   isSelected?: boolean;
   accent?: AccentName;
@@ -29,6 +31,7 @@ export function Chip({
   label,
   onPress,
   icon,
+  isLabelHidden = false,
   isSelected = false,
   accent = 'primary',
   role = 'button',
@@ -54,14 +57,16 @@ export function Chip({
         ]}
       >
         {icon && <Icon icon={icon} size={16} tone={tone} />}
-        <AppText
-          variant="label"
-          tone={tone}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
+        {!isLabelHidden && (
+          <AppText
+            variant="label"
+            tone={tone}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        )}
       </View>
     </ScalePressable>
   );
@@ -79,6 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    minHeight: 34,
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADII.sheet,

@@ -7,10 +7,15 @@ import { Chip } from '../../components/shared/Chip';
 import { Sheet } from '../../components/shared/Sheet';
 import { TextField } from '../../components/shared/TextField';
 import { useAppStore } from '../../hooks/useAppContext';
+import { useBreakpoint } from '../../theme/useBreakpoint';
+
+/** On a narrower window the label would push the context meter out of view. */
+const MIN_LABEL_WINDOW_WIDTH = 385;
 
 /** Highlighted while a system prompt is set. Every keystroke is stored, so closing the sheet loses nothing. */
 export function SystemPromptChip(): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
+  const { width } = useBreakpoint();
   const systemPrompt = useAppStore('settings', state => state.systemPrompt);
   const updateSettings = useAppStore('settings', state => state.updateSettings);
   const [isOpen, setIsOpen] = useState(false);
@@ -20,6 +25,7 @@ export function SystemPromptChip(): ReactElement {
   return (
     <>
       <Chip
+        isLabelHidden={width < MIN_LABEL_WINDOW_WIDTH}
         icon={ScrollText}
         label={t('systemPrompt.chip')}
         aria-label={t('systemPrompt.title')}

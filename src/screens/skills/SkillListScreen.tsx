@@ -1,5 +1,5 @@
 import Link from 'lucide-react-native/icons/link';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -110,7 +110,7 @@ export function SkillListScreen({
         <ConfirmSheet
           isOpen={openSheet === 'remove'}
           isDestructive
-          icon={Trash}
+          icon={Trash2}
           title={t('details.removeTitle', { name: skillToRemove.name })}
           message={t('details.removeMessage')}
           confirmLabel={t('details.remove')}

@@ -12,19 +12,19 @@ function pressImmediately(page: Page, name: string) {
   return getButton(page, name).dispatchEvent('click');
 }
 
+/** Waits until exactly one sheet is left, with its lower edge on the window's. */
 async function expectSheetAtBottom(page: Page) {
-  await expect(page.getByRole('dialog')).toHaveCount(1);
-  await expect
-    .poll(() =>
-      page
-        .getByRole('dialog')
-        .evaluate(sheet =>
+  const getBottomOffsets = () =>
+    page
+      .getByRole('dialog')
+      .evaluateAll(sheets =>
+        sheets.map(sheet =>
           Math.round(
             Math.abs(sheet.getBoundingClientRect().bottom - innerHeight),
           ),
         ),
-    )
-    .toBe(0);
+      );
+  await expect.poll(getBottomOffsets).toEqual([0]);
 }
 
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {

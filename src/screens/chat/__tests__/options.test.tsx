@@ -3,6 +3,7 @@ import {
   completeTurn,
   enterText,
   pressButton,
+  sendMessage,
 } from '../../../../test/helpers/chatActions';
 import {
   actAndFlush,
@@ -119,4 +120,15 @@ test('reopening the screen evaluates the conversation ahead of the next message'
   await actAndFlush();
 
   expect(JSON.stringify(app.engine.prefills)).toContain('Hi there.');
+});
+
+test('a long message can be stopped while its length is checked', async () => {
+  const { user, engine } = await renderTask('AI Chat');
+  const longMessage = 'word '.repeat(2000).trim();
+  engine.holdNext('countTokens');
+  await sendMessage(user, longMessage);
+
+  await pressButton(user, 'Stop');
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
 });
