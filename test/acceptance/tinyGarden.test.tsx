@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { pressButton, sendMessage } from '../helpers/chatActions';
 import { renderCalls } from '../helpers/commandReplies';
@@ -160,4 +160,16 @@ test('explains the rules in the help sheet', async () => {
   expect(
     screen.getByText(/^Each watering grows a plant by one stage/),
   ).toBeOnTheScreen();
+});
+
+test('counts a harvest in the visible score once it has flown there', async () => {
+  jest.useFakeTimers();
+  const app = await renderTask('Tiny Garden');
+  for (const call of [PLANT, WATER, WATER, WATER, HARVEST]) {
+    await sendCommand(app, 'next', call);
+  }
+  const score = within(screen.getByLabelText('Harvest score: 3'));
+
+  expect(score.getByText('0')).toBeOnTheScreen();
+  expect(await score.findByText('3')).toBeOnTheScreen();
 });

@@ -56,7 +56,6 @@ export function EventTimeFields({
 
   return (
     <>
-      <MonthCalendar selectedDay={start} onSelect={selectDay} />
       {start === null ? (
         <AppText tone="muted">{t('schedule.chooseDay')}</AppText>
       ) : (
@@ -85,6 +84,7 @@ export function EventTimeFields({
           </View>
         </>
       )}
+      <MonthCalendar selectedDay={start} onSelect={selectDay} />
     </>
   );
 }

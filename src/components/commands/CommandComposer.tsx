@@ -1,7 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { useLoadedModel } from '../../hooks/useLoadedModel';
 import { Composer } from '../chat/Composer';
+import { BottomBar } from '../layout/BottomBar';
 import { Chip } from '../shared/Chip';
 import { ChipRow } from '../shared/ChipRow';
 
@@ -18,11 +20,13 @@ interface CommandComposerProps {
   suggestions: CommandSuggestion[];
 }
 
+/** The bottom bar of the main pane. Null without a model, when TaskFrame shows its own bar. */
 export function CommandComposer({
   task,
   placeholder,
   suggestions,
-}: CommandComposerProps): ReactElement {
+}: CommandComposerProps): ReactElement | null {
+  const hasModel = useLoadedModel(task) !== null;
   const draft = useAppStore(task, state => state.draft);
   const setDraft = useAppStore(task, state => state.setDraft);
   const { haptics } = useServices();
@@ -35,28 +39,33 @@ export function CommandComposer({
     void sendCommand(command);
   }
 
+  if (!hasModel) {
+    return null;
+  }
   return (
-    <Composer
-      value={draft}
-      onChangeText={setDraft}
-      placeholder={placeholder}
-      onSend={sendCommand}
-      isBusy={isWorking}
-      onStop={stopCommand}
-      isSentOnReturn
-      options={
-        <ChipRow>
-          {suggestions.map(({ label, command, icon }) => (
-            <Chip
-              key={label}
-              label={label}
-              icon={icon}
-              isDisabled={isWorking}
-              onPress={() => sendSuggestion(command)}
-            />
-          ))}
-        </ChipRow>
-      }
-    />
+    <BottomBar>
+      <Composer
+        value={draft}
+        onChangeText={setDraft}
+        placeholder={placeholder}
+        onSend={sendCommand}
+        isBusy={isWorking}
+        onStop={stopCommand}
+        isSentOnReturn
+        options={
+          <ChipRow>
+            {suggestions.map(({ label, command, icon }) => (
+              <Chip
+                key={label}
+                label={label}
+                icon={icon}
+                isDisabled={isWorking}
+                onPress={() => sendSuggestion(command)}
+              />
+            ))}
+          </ChipRow>
+        }
+      />
+    </BottomBar>
   );
 }

@@ -41,13 +41,6 @@ export function MobileActionsScreen(): ReactElement {
           ? [{ icon: Eraser, label: t('clear'), onPress: clearEntries }]
           : []
       }
-      bottomBar={
-        <CommandComposer
-          task="actions"
-          placeholder={t('placeholder')}
-          suggestions={suggestions}
-        />
-      }
     >
       <TwoPane
         sideWidth={SIDE_PANE_WIDTH}
@@ -83,6 +76,11 @@ export function MobileActionsScreen(): ReactElement {
             ))}
           </CommandScroll>
         )}
+        <CommandComposer
+          task="actions"
+          placeholder={t('placeholder')}
+          suggestions={suggestions}
+        />
       </TwoPane>
     </TaskFrame>
   );

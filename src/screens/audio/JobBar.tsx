@@ -8,7 +8,6 @@ import { ProgressBar } from '../../components/visual/ProgressBar';
 import { PulsingDots } from '../../components/visual/PulsingDots';
 import { useAppStore } from '../../hooks/useAppContext';
 import { SPACING } from '../../theme/tokens';
-import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import type { Transcript } from '../../types/transcript';
 import { useScribeActions } from './useScribeActions';
 
@@ -29,15 +28,9 @@ export function JobBar({
     <View style={styles.bar}>
       <View style={styles.progress}>
         <View style={styles.labels}>
-          <AppText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {label}
-          </AppText>
+          <AppText variant="label">{label}</AppText>
           {chunks.length > 1 ? (
-            <AppText
-              variant="mono"
-              tone="muted"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
+            <AppText variant="mono" tone="muted">
               {t('transcript.part', {
                 position: chunkIndex + 1,
                 count: chunks.length,

@@ -18,13 +18,14 @@ import {
 } from '../../store/transcript/transcriptState';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import { useScribeActions } from './useScribeActions';
 import { Waveform } from './Waveform';
 
 /** The pill counts down from this many seconds before the limit. */
 const COUNTDOWN_SEC = 10;
 /** Below this window height the waveform shrinks, so that the button stays in view. */
-const SHORT_WINDOW_HEIGHT = 700;
+const COMPACT_WINDOW_HEIGHT = 700;
 
 const STATUS_ACCENTS = {
   ready: 'audio',
@@ -57,7 +58,9 @@ export function RecorderPanel(): ReactElement {
   );
   const isBusy = useAppStore('transcripts', isScribeBusy);
   const status = useAppStore('transcripts', getRecorderStatus);
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { isShort } = useBreakpoint();
+  const isWaveformCompact =
+    useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const durationSec = recording?.durationSec ?? 0;
   const remainingSec = Math.ceil(MAX_CHUNK_SEC - durationSec);
   const recordingLabel =
@@ -66,35 +69,37 @@ export function RecorderPanel(): ReactElement {
       : t('recorder.secondsLeft', { count: remainingSec });
 
   return (
-    <Panel style={styles.panel}>
-      <View>
-        <StatusPill
-          label={recording ? recordingLabel : t(`recorder.${status}`)}
-          accent={STATUS_ACCENTS[status]}
-          isBusy={status === 'busy'}
+    <Panel style={[styles.panel, isShort && styles.landscapePanel]}>
+      <View style={[styles.readout, isShort && styles.fill]}>
+        <View>
+          <StatusPill
+            label={recording ? recordingLabel : t(`recorder.${status}`)}
+            accent={STATUS_ACCENTS[status]}
+            isBusy={status === 'busy'}
+          />
+        </View>
+        <Waveform
+          bars={recording?.waveform ?? []}
+          height={isWaveformCompact ? 44 : 76}
         />
-      </View>
-      <Waveform
-        bars={recording?.waveform ?? []}
-        height={isShortWindow ? 44 : 76}
-      />
-      <AppText
-        variant="metric"
-        role="timer"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        tone={recording ? 'text' : 'muted'}
-        style={styles.time}
-      >
-        {formatDuration(durationSec)}
         <AppText
-          variant="code"
-          tone="muted"
+          variant="metric"
+          role="timer"
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          tone={recording ? 'text' : 'muted'}
+          style={styles.time}
         >
-          {` / ${formatDuration(MAX_CHUNK_SEC)}`}
+          {formatDuration(durationSec)}
+          <AppText
+            variant="code"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {` / ${formatDuration(MAX_CHUNK_SEC)}`}
+          </AppText>
         </AppText>
-      </AppText>
-      <View style={styles.controls}>
+      </View>
+      <View style={[styles.controls, isShort && styles.landscapeControls]}>
         <View style={styles.sideControl}>
           {recording && (
             <IconButton
@@ -122,7 +127,7 @@ export function RecorderPanel(): ReactElement {
             onPress={recording ? finishRecording : startRecording}
           />
         </ProgressRing>
-        <View style={styles.sideControl} />
+        {!isShort && <View style={styles.sideControl} />}
       </View>
     </Panel>
   );
@@ -135,7 +140,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
     paddingHorizontal: 20,
   },
+  landscapePanel: { flexDirection: 'row', paddingVertical: SPACING.md },
+  readout: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.md },
+  fill: { flex: 1 },
+  landscapeControls: { flexDirection: 'column-reverse', gap: SPACING.sm },
   time: { fontSize: 32, lineHeight: 38 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
-  sideControl: { width: MIN_TOUCH_SIZE },
+  sideControl: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
 });

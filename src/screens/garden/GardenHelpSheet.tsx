@@ -1,11 +1,10 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../components/shared/AppText';
-import { ListRow } from '../../components/shared/ListRow';
 import { Sheet } from '../../components/shared/Sheet';
 import type { GardenState } from '../../types/garden';
-import { MOVE_VISUALS } from './moveVisuals';
+import { GardenRuleList } from './GardenRuleList';
 import { PlantCollection } from './PlantCollection';
 
 interface GardenHelpSheetProps {
@@ -20,17 +19,13 @@ export function GardenHelpSheet({
 }: GardenHelpSheetProps): ReactElement {
   const { t } = useTranslation('garden');
   return (
-    <Sheet {...sheetProps} title={t('help.title')} accent="garden">
-      <View>
-        {(['plant', 'water', 'harvest'] as const).map(kind => (
-          <ListRow
-            key={kind}
-            {...MOVE_VISUALS[kind]}
-            title={t(`help.${kind}.title`)}
-            description={t(`help.${kind}.body`)}
-          />
-        ))}
-      </View>
+    <Sheet
+      {...sheetProps}
+      title={t('help.title')}
+      icon={CircleQuestionMark}
+      accent="garden"
+    >
+      <GardenRuleList />
       <PlantCollection tally={tally} />
       <AppText variant="caption" tone="muted" isCentered>
         {t('help.otherPlants')}

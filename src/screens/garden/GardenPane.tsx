@@ -22,6 +22,7 @@ import {
 import { useGardenPlayback } from './useGardenPlayback';
 
 const MIN_BOARD_SIZE = 216;
+const MIN_LANDSCAPE_BOARD_SIZE = 168;
 /** The pane's height changes on every frame of the keyboard's animation; the board follows in steps. */
 const HEIGHT_STEP = 24;
 
@@ -41,7 +42,7 @@ export function GardenPane({
 }: GardenPaneProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const playback = useGardenPlayback();
-  const { pageMargin } = useBreakpoint();
+  const { pageMargin, isShort } = useBreakpoint();
   const windowSize = useWindowDimensions();
   const [paneWidth, setPaneWidth] = useState(windowSize.width);
   const [paneHeight, setPaneHeight] = useState(windowSize.height);
@@ -62,7 +63,10 @@ export function GardenPane({
   const freeWidth = paneWidth - 2 * pageMargin;
   const freeHeight =
     paneHeight - pageMargin - SCORE_HEADER_HEIGHT - SPACING.md - reservedHeight;
-  const boardSize = Math.max(MIN_BOARD_SIZE, Math.min(freeWidth, freeHeight));
+  const boardSize = Math.max(
+    isShort ? MIN_LANDSCAPE_BOARD_SIZE : MIN_BOARD_SIZE,
+    Math.min(freeWidth, freeHeight),
+  );
   const scorePosition = {
     x: (boardSize - freeWidth + SCORE_ICON_SIZE) / 2,
     y: -SPACING.md - SCORE_HEADER_HEIGHT / 2,
@@ -74,7 +78,14 @@ export function GardenPane({
       onLayout={measurePane}
       onContentSizeChange={scrollToPreferredPart}
     >
-      <ScoreHeader garden={playback.garden} />
+      <ScoreHeader
+        garden={playback.garden}
+        pendingPoints={
+          playback.step?.move.kind === 'harvest'
+            ? playback.step.changes.length
+            : 0
+        }
+      />
       <GardenBoard
         playback={playback}
         size={boardSize}

@@ -19,13 +19,17 @@ export const SCORE_ICON_SIZE = 44;
 
 interface ScoreHeaderProps {
   garden: GardenState;
+  /** Harvested plants that are still flying to the score, which counts them on arrival. */
+  pendingPoints: number;
 }
 
 export function ScoreHeader({
   garden: { plots, harvestScore, harvestTally },
+  pendingPoints,
 }: ScoreHeaderProps): ReactElement {
   const { t } = useTranslation('garden');
   const { isNarrow } = useBreakpoint();
+  const visibleScore = harvestScore - pendingPoints;
   const ripeCount = plots.filter(isRipe).length;
   return (
     <View style={styles.header}>
@@ -34,9 +38,9 @@ export function ScoreHeader({
         <AppText variant="overline" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('score')}
         </AppText>
-        <SpringIn key={harvestScore} style={styles.score}>
+        <SpringIn key={visibleScore} style={styles.score}>
           <AppText variant="metric" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {harvestScore}
+            {visibleScore}
           </AppText>
         </SpringIn>
       </View>

@@ -7,6 +7,7 @@ import { CommandScroll } from '../../components/commands/CommandScroll';
 import { TwoPane } from '../../components/layout/TwoPane';
 import { TaskFrame } from '../../components/models/TaskFrame';
 import { ConfirmSheet } from '../../components/shared/ConfirmSheet';
+import { Panel } from '../../components/shared/Panel';
 import { useAppStore } from '../../hooks/useAppContext';
 import { useCommandPrefill } from '../../hooks/useCommandPrefill';
 import { suggestMoves } from '../../services/garden/suggestMoves';
@@ -16,6 +17,7 @@ import { useBreakpoint } from '../../theme/useBreakpoint';
 import type { GardenStep } from '../../types/garden';
 import { GardenHelpSheet } from './GardenHelpSheet';
 import { GardenPane } from './GardenPane';
+import { GardenRuleList } from './GardenRuleList';
 import { describeSuggestion } from './gardenText';
 import { GardenTurn } from './GardenTurn';
 import { GardenWelcome } from './GardenWelcome';
@@ -34,7 +36,7 @@ function hasEndedWithoutChange({ outcome }: CommandEntry<GardenStep>): boolean {
 
 export function TinyGardenScreen(): ReactElement {
   const { t } = useTranslation('garden');
-  const { isWide } = useBreakpoint();
+  const { isWide, isShort } = useBreakpoint();
   const garden = useAppStore('garden', state => state.garden);
   const entries = useAppStore('garden', state => state.entries);
   const resetGarden = useAppStore('garden', state => state.resetGarden);
@@ -63,16 +65,9 @@ export function TinyGardenScreen(): ReactElement {
             onPress: () => setOpenSheet('help'),
           },
         ]}
-        bottomBar={
-          <CommandComposer
-            task="garden"
-            placeholder={t('placeholder')}
-            suggestions={suggestions}
-          />
-        }
       >
         <TwoPane
-          sideWidth="56%"
+          sideWidth={isShort ? '44%' : '56%'}
           side={
             <GardenPane reservedHeight={SPACING.md}>
               <PlantCollection tally={garden.harvestTally} />
@@ -82,6 +77,11 @@ export function TinyGardenScreen(): ReactElement {
           {isWide ? (
             <CommandScroll latestEntryId={latestEntry?.id}>
               <GardenWelcome />
+              {entries.length === 0 && (
+                <Panel>
+                  <GardenRuleList />
+                </Panel>
+              )}
               {entries.map(entry => (
                 <GardenTurn key={entry.id} entry={entry} />
               ))}
@@ -100,6 +100,11 @@ export function TinyGardenScreen(): ReactElement {
               )}
             </GardenPane>
           )}
+          <CommandComposer
+            task="garden"
+            placeholder={t('placeholder')}
+            suggestions={suggestions}
+          />
         </TwoPane>
       </TaskFrame>
       <GardenHelpSheet

@@ -28,7 +28,7 @@ export function PromptEditor(): ReactElement {
   const tokenCount = usePromptTokenCount(input.trim() === '' ? null : prompt);
   const fieldLabel = t(`templates.${template}.field`);
   return (
-    <View style={styles.editor}>
+    <View style={[styles.editor, isWide && styles.growing]}>
       <View role="radiogroup" aria-label={t('templateGroup')}>
         <ChipRow>
           {PROMPT_TEMPLATES.map(value => (
@@ -43,7 +43,9 @@ export function PromptEditor(): ReactElement {
           ))}
         </ChipRow>
       </View>
-      <Panel style={!isNarrow && styles.compactPanel}>
+      <Panel
+        style={[!isNarrow && styles.compactPanel, isWide && styles.growing]}
+      >
         <View style={styles.row}>
           <AppText variant="overline">{fieldLabel}</AppText>
           {template !== 'freeForm' && (
@@ -96,5 +98,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
   },
   input: { minHeight: 96, maxHeight: 216 },
-  tallInput: { minHeight: 264, maxHeight: 480 },
+  // The input fills its pane, and a longer text scrolls inside it.
+  tallInput: { flexGrow: 1, height: 160 },
+  growing: { flexGrow: 1 },
 });

@@ -77,6 +77,7 @@ export function PromptLabScreen(): ReactElement {
           <ScreenScroll
             {...(!isWide && scrollProps)}
             keyboardDismissMode="on-drag"
+            contentContainerStyle={styles.editorContent}
             style={styles.pane}
           >
             <PromptEditor />
@@ -107,5 +108,6 @@ export function PromptLabScreen(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
+  editorContent: { flexGrow: 1 },
   resultPane: { flex: 1.2, borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

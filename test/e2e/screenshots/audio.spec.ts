@@ -24,7 +24,9 @@ async function recordSpeech(page, durationSec) {
 test('audio: recording', async ({ page }) => {
   await openAudioScribe(page);
   await recordSpeech(page, 19);
-  await captureState(page, 'audio-recording');
+  await captureState(page, 'audio-recording', () =>
+    page.getByRole('radio', { name: 'Transcribe' }).scrollIntoViewIfNeeded(),
+  );
 
   await page.evaluate(() => window.standIns.recorder.interrupt());
   await expect(

@@ -32,7 +32,7 @@ export function ParticleArt({ kind, size }: ParticleArtProps): ReactElement {
         />
       )}
       {kind === 'soil' && (
-        <Circle cx={10} cy={10} r={5} fill={PALETTE.pebble} />
+        <Circle cx={10} cy={10} r={5} fill={PALETTE.looseSoil} />
       )}
     </Svg>
   );

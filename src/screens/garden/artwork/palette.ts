@@ -11,6 +11,7 @@ export const PALETTE = {
   wetFurrow: '#382617',
   wetSoilEdge: '#2C1D11',
   pebble: '#8B6B52',
+  looseSoil: '#C49A6C',
   shadow: '#1E130A',
   label: '#F7ECDC',
   ripeOutline: '#FFD95E',
