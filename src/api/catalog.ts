@@ -1,7 +1,7 @@
 import { MAX_CATALOG_BYTES } from '../types/catalog';
 import type { NetworkClient } from '../types/network';
-import { AppError } from '../utils/appError';
 import { parseHttpsUrl } from '../utils/url';
+import { createHttpError } from './httpError';
 
 const CATALOG_TIMEOUT_MS = 15_000;
 
@@ -11,7 +11,7 @@ export async function fetchCatalogText(
   address: string,
   signal: AbortSignal,
 ): Promise<string> {
-  const { href, host } = parseHttpsUrl(address);
+  const { href } = parseHttpsUrl(address);
   const { status, data } = await networkClient
     .createApiClient({ purpose: 'catalog' })
     .get<string>(href, {
@@ -21,11 +21,7 @@ export async function fetchCatalogText(
       signal,
     });
   if (status !== 200) {
-    throw new AppError(
-      'httpError',
-      `Catalog request: expected status=200, actual=${status}`,
-      { host, status },
-    );
+    throw createHttpError(href, status);
   }
   return data;
 }

@@ -1,6 +1,6 @@
 import { createCommandInterpreter } from '../services/commands/commandInterpreter';
+import { getLoadedSession } from '../services/inference/loadedSession';
 import type { CommandVocabulary } from '../types/commands';
-import type { Model } from '../types/model';
 import { subscribeToAbort, waitForTimeout } from '../utils/abort';
 import { AppError, toAppError } from '../utils/appError';
 import { createId } from '../utils/id';
@@ -60,15 +60,18 @@ export function createCommandLog<Call, Result>(
   let prefillSignal: AbortSignal | undefined;
   subscribeToAbort(disposeSignal, () => commandController?.abort());
 
-  function getLoadedModel(): Model | null {
-    const session = modelSession.getState();
-    return session.status === 'ready' ? session.model : null;
-  }
-
   async function prefillCurrentState(signal?: AbortSignal): Promise<void> {
-    const model = getLoadedModel();
-    if (model !== null && !getState().isWorking && !signal?.aborted) {
-      await interpreter.prefillPrompt(model, task.describeState(), signal);
+    const session = modelSession.getState();
+    if (
+      session.status === 'ready' &&
+      !getState().isWorking &&
+      !signal?.aborted
+    ) {
+      await interpreter.prefillPrompt(
+        session.model,
+        task.describeState(),
+        signal,
+      );
     }
   }
 
@@ -87,13 +90,7 @@ export function createCommandLog<Call, Result>(
     command: string,
     signal: AbortSignal,
   ): Promise<CommandOutcome<Result>> {
-    const model = getLoadedModel();
-    if (model === null) {
-      throw new AppError(
-        'modelNotLoaded',
-        'sendCommand requires a loaded model',
-      );
-    }
+    const { model } = getLoadedSession(modelSession);
     const startMs = clock.getUptimeMs();
     const interpretation = await interpreter.interpretCommand(
       model,

@@ -11,8 +11,8 @@ import {
   type GardenState,
   type GardenStep,
 } from '../types/garden';
-import { toAppError } from '../utils/appError';
 import { createCommandLog, type CommandLogState } from './commandLog';
+import { reportFailure } from './reportFailure';
 import type { StoreContext } from './storeContext';
 
 export interface GardenStoreState extends CommandLogState<GardenStep> {
@@ -33,11 +33,7 @@ export function createGardenStore(
 
   return createStore<GardenStoreState>((set, get, store) => {
     function saveGarden(garden: GardenState): void {
-      try {
-        storedGarden.write(garden);
-      } catch (error) {
-        throw toAppError(error, 'saveFailed');
-      }
+      storedGarden.write(garden);
       set({ garden });
     }
 
@@ -61,12 +57,10 @@ export function createGardenStore(
         applyCalls: applyMoves,
       }),
       resetGarden() {
-        try {
+        reportFailure(context.notices, () => {
           saveGarden(createEmptyGarden(getTimestamp()));
           get().clearEntries();
-        } catch (error) {
-          context.notices.getState().showError(error);
-        }
+        });
       },
     };
   });

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getRecommendedParams } from '../services/inference/generationParams';
+import { getLoadedSession } from '../services/inference/loadedSession';
 import { generateRunOutput } from '../services/promptLab/generateRunOutput';
 import {
   allocateRunNumber,
@@ -19,7 +20,7 @@ import {
   type PromptDraft,
   type PromptRun,
 } from '../types/promptRun';
-import { AppError, toAppError } from '../utils/appError';
+import { toAppError } from '../utils/appError';
 import { createId } from '../utils/id';
 import { reportFailure } from './reportFailure';
 import type { StoreContext } from './storeContext';
@@ -132,26 +133,21 @@ export function createPromptLabStore({
     }
 
     async function startRun(request: RunRequest): Promise<void> {
-      const session = modelSession.getState();
       if (get().liveRun !== null || request.input.trim() === '') {
         return;
       }
-      if (session.status !== 'ready') {
-        notices
-          .getState()
-          .showError(
-            new AppError(
-              'modelNotLoaded',
-              `Expected session status=ready, actual=${session.status}`,
-            ),
-          );
+      let model: Model;
+      try {
+        model = getLoadedSession(modelSession).model;
+      } catch (error) {
+        notices.getState().showError(error);
         return;
       }
       if (unreadIds === undefined) {
         get().loadMoreRuns();
       }
       try {
-        const run = createRun(request, session.model);
+        const run = createRun(request, model);
         records.save(run);
         set({
           runs: [run, ...get().runs],

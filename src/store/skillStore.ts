@@ -21,7 +21,7 @@ import {
 import type { Skill, SkillPreview } from '../types/skill';
 import type { ConsentRequest } from '../types/toolPayload';
 import type { ToolCallContext, ToolProvider } from '../types/tools';
-import { AppError, toAppError } from '../utils/appError';
+import { AppError } from '../utils/appError';
 import { createId } from '../utils/id';
 import type { StoreContext } from './storeContext';
 import { createToolApprovals, type ApprovalState } from './toolApprovals';
@@ -71,7 +71,7 @@ export function createSkillStore(context: StoreContext): StoreApi<SkillState> {
       try {
         write(getRecords());
       } catch (error) {
-        notices.getState().showError(toAppError(error, 'saveFailed'));
+        notices.getState().showError(error);
         return false;
       }
       set({ skills });

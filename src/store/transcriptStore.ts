@@ -7,6 +7,7 @@ import {
 import { createTranscriptRecords } from '../services/audio/transcriptRecords';
 import { createStoredValue } from '../services/storage/storedValue';
 import { scribeOptionsSchema } from '../types/transcript';
+import { reportFailure } from './reportFailure';
 import type { StoreContext } from './storeContext';
 import { createCaptureActions } from './transcript/captureActions';
 import { createPlaybackActions } from './transcript/playbackActions';
@@ -43,11 +44,7 @@ export function createTranscriptStore(context: StoreContext): TranscriptStore {
 
     setOptions(changes) {
       set({ options: { ...get().options, ...changes } });
-      try {
-        storedOptions.write(get().options);
-      } catch (error) {
-        showError(error);
-      }
+      reportFailure(context.notices, () => storedOptions.write(get().options));
     },
 
     loadTranscripts(minCount) {

@@ -1,4 +1,12 @@
 import type { Unsubscribe } from '../types/platform';
+import { AppError } from './appError';
+
+/** Throws `cancelled`. React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) {
+    throw new AppError('cancelled', 'The operation was aborted');
+  }
+}
 
 /** Calls `listener` when `signal` aborts, or at once when it already has. */
 export function subscribeToAbort(

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../i18n/resources';
+import type { StoredError } from '../types/conversation';
 
 /** Interpolated into the user's text for the code. */
 export type ErrorValues = Record<string, string | number>;
@@ -28,4 +29,9 @@ export function toAppError(
     fallbackCode,
     error instanceof Error ? error.message : String(error),
   );
+}
+
+/** The part of an error that a record keeps: enough for the user's text, without the technical message. */
+export function toStoredError({ code, values }: AppError): StoredError {
+  return { code, values };
 }

@@ -1,6 +1,7 @@
 import { DIRECTORIES } from '../../config/directories';
 import type { FileSystem } from '../../types/platform';
 import type { StoredAudio, TranscriptChunk } from '../../types/transcript';
+import { throwIfAborted } from '../../utils/abort';
 import { AppError, toAppError } from '../../utils/appError';
 import { planChunks, SAMPLE_RATE, type FrameRange } from './chunking';
 import { createWaveform, isSilent, measureLevels } from './levels';
@@ -23,12 +24,6 @@ export interface WriteOptions {
 
 export function getChunkPath(transcriptId: string, chunkIndex: number): string {
   return `${DIRECTORIES.audio}/${transcriptId}-${chunkIndex}.wav`;
-}
-
-export function throwIfCancelled(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new AppError('cancelled', 'Storing the audio was aborted');
-  }
 }
 
 export async function removeChunkFiles(
@@ -81,7 +76,7 @@ export async function writeChunkFiles(
         getChunkPath(transcriptId, chunkIndex),
         encodeWav(samples),
       );
-      throwIfCancelled(signal);
+      throwIfAborted(signal);
       const chunkLevels = measureLevels(samples);
       levels.push(...chunkLevels);
       // A model invents words for silence, so it never gets such a chunk.

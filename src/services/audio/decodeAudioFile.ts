@@ -1,8 +1,9 @@
 import type { ExternalFile } from '../../types/media';
 import type { AppServices } from '../../types/services';
+import { throwIfAborted } from '../../utils/abort';
 import { AppError, toAppError } from '../../utils/appError';
 import { BYTES_PER_GB, formatBytes } from '../../utils/format';
-import { throwIfCancelled, type AudioSource } from './audioFiles';
+import type { AudioSource } from './audioFiles';
 import { SAMPLE_RATE } from './chunking';
 import { downmixRange } from './downmix';
 import { detectAudioExtension } from './fileType';
@@ -75,7 +76,7 @@ export async function decodeAudioFile(
     path = typedPath;
 
     assertDurationAllowed(await audioDecoder.getDurationSec(path));
-    throwIfCancelled(signal);
+    throwIfAborted(signal);
     const audio = await audioDecoder.decode(path, SAMPLE_RATE);
     // The container's duration is an estimate for some formats.
     assertDurationAllowed(audio.frameCount / SAMPLE_RATE);

@@ -2,7 +2,7 @@ import type { GenerationRequest } from '../../types/engine';
 import type { InferenceRunner, ModelSession } from '../../types/inference';
 import type { AppServices } from '../../types/services';
 import type { Transcript, TranscriptChunk } from '../../types/transcript';
-import { toAppError } from '../../utils/appError';
+import { toAppError, toStoredError } from '../../utils/appError';
 import { createGreedyParams } from '../inference/generationParams';
 import { getChunkPath } from './audioFiles';
 import { getLanguageName } from './languages';
@@ -78,12 +78,11 @@ async function transcribeChunk(
           error: { code: 'transcriptCutOff', values: {} },
         };
   } catch (cause) {
-    const { code, values } = toAppError(cause, 'generationFailed');
     return {
       durationSec,
       status: 'failed',
       text: streamedText || chunk.text,
-      error: { code, values },
+      error: toStoredError(toAppError(cause, 'generationFailed')),
     };
   }
 }

@@ -7,7 +7,7 @@ import type {
 import type { GenerationParams } from '../../types/model';
 import type { Clock } from '../../types/platform';
 import type { ToolProvider } from '../../types/tools';
-import { toAppError } from '../../utils/appError';
+import { toAppError, toStoredError } from '../../utils/appError';
 import { buildPrompt, type PromptFrame, type Turn } from './buildPrompt';
 import { selectTurns } from './contextWindow';
 import { createToolResultBudget } from './toolResultBudget';
@@ -85,10 +85,10 @@ function getResultFields(result: TimedGenerationResult): Partial<Message> {
 }
 
 function getFailureFields(cause: unknown): Partial<Message> {
-  const { code, values } = toAppError(cause);
-  return code === 'cancelled'
+  const error = toAppError(cause);
+  return error.code === 'cancelled'
     ? { status: 'stopped' }
-    : { status: 'error', error: { code, values } };
+    : { status: 'error', error: toStoredError(error) };
 }
 
 /** Answers the last turn: prompt, trim, stream and store, repeated for each tool call of the model. */

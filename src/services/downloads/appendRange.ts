@@ -1,3 +1,4 @@
+import { createHttpError } from '../../api/httpError';
 import type { FileResponse } from '../../types/network';
 import { AppError } from '../../utils/appError';
 import { parseHttpsUrl } from '../../utils/url';
@@ -30,11 +31,7 @@ function assertRangeResponse(
   { startByte, fileSizeBytes }: RangeRequest,
 ): void {
   if (status >= 400) {
-    throw new AppError(
-      'httpError',
-      `Range request: expected status=206, actual=${status}`,
-      { host: parseHttpsUrl(url).host, status },
-    );
+    throw createHttpError(url, status);
   }
   if (status === 200 && startByte === 0 && sizeBytes === fileSizeBytes) {
     return;

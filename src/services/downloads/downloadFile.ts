@@ -1,5 +1,5 @@
 import type { ModelFile, Transfer } from '../../types/model';
-import { waitForTimeout } from '../../utils/abort';
+import { throwIfAborted, waitForTimeout } from '../../utils/abort';
 import { AppError, toAppError } from '../../utils/appError';
 import { BYTES_PER_MB } from '../../utils/format';
 import { assertFreeSpace } from '../models/freeSpace';
@@ -23,12 +23,6 @@ export interface FileDownload {
   signal: AbortSignal;
   /** `receivedBytes` counts this file only. */
   onProgress(phase: Transfer['phase'], receivedBytes: number): void;
-}
-
-function throwIfAborted(signal: AbortSignal): void {
-  if (signal.aborted) {
-    throw new AppError('cancelled', 'The download was aborted');
-  }
 }
 
 /** Appends ranges until the partial file has the size of the whole file. */

@@ -1,5 +1,5 @@
 import type { DownloadRequest, Model, ModelFile } from '../../types/model';
-import type { AppError } from '../../utils/appError';
+import { toStoredError, type AppError } from '../../utils/appError';
 
 /** Failures of the connection or of a busy host, which may pass without the user's help. */
 function isTemporaryFailure({ code, values }: AppError): boolean {
@@ -28,7 +28,7 @@ export function createFailureChanges(
   download: DownloadRequest,
   cause: AppError,
 ): Partial<Model> {
-  const error = { code: cause.code, values: cause.values };
+  const error = toStoredError(cause);
   if (cause.code === 'insufficientStorage') {
     return { download: { ...download, phase: 'paused' }, error };
   }

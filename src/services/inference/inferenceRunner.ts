@@ -12,6 +12,7 @@ import type { KeepAwake } from '../device/keepAwake';
 import { waitForForeground } from '../device/waitForForeground';
 import type { CallQueue, QueueOptions } from './callQueue';
 import { createLoadedContext, type LoadedContext } from './loadedContext';
+import { getLoadedSession } from './loadedSession';
 import { applyOutputLimits, assertPromptFits } from './outputLimits';
 import { createOutputStream } from './outputStream';
 import type { PromptCache } from './promptCache';
@@ -45,13 +46,7 @@ export function createInferenceRunner({
   let failedModelId: string | undefined;
 
   function getLoadedContext(): LoadedContext {
-    const session = modelSession.getState();
-    if (session.status !== 'ready') {
-      throw new AppError(
-        'modelNotLoaded',
-        `Expected session status=ready, actual=${session.status}`,
-      );
-    }
+    const session = getLoadedSession(modelSession);
     if (loadedContext?.session !== session) {
       loadedContext = createLoadedContext(services, promptCache, session);
     }

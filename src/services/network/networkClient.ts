@@ -4,6 +4,7 @@ import type {
   NetworkClient,
 } from '../../types/network';
 import type { AppServices } from '../../types/services';
+import { throwIfAborted } from '../../utils/abort';
 import { AppError } from '../../utils/appError';
 import { parseHttpsUrl } from '../../utils/url';
 import { createApiClient } from './apiClient';
@@ -66,9 +67,7 @@ export function createNetworkClient(
       throw createOfflineError();
     }
     await request.authorizeHost?.(host);
-    if (request.signal?.aborted) {
-      throw new AppError('cancelled', 'The request was aborted');
-    }
+    throwIfAborted(request.signal);
     // The transport gets the serialized URL, so that its parser cannot read another host than the one checked.
     const response = await sendRequest(services, log, host, {
       ...request,

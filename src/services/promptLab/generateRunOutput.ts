@@ -1,6 +1,6 @@
 import type { InferenceRunner } from '../../types/inference';
 import type { PromptRun } from '../../types/promptRun';
-import { toAppError } from '../../utils/appError';
+import { toAppError, toStoredError } from '../../utils/appError';
 import { createSingleTurnPrompt } from './templates';
 
 /** Resolves with the run in its final state, also after a stop or an error. */
@@ -35,7 +35,7 @@ export async function generateRunOutput(
       status: finishReason === 'stopped' ? 'stopped' : 'done',
     };
   } catch (cause) {
-    const { code, values } = toAppError(cause, 'generationFailed');
-    return { ...run, output, status: 'error', error: { code, values } };
+    const error = toStoredError(toAppError(cause, 'generationFailed'));
+    return { ...run, output, status: 'error', error };
   }
 }

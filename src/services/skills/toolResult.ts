@@ -1,6 +1,6 @@
 import type { ToolPayload } from '../../types/toolPayload';
 import type { ToolResult } from '../../types/tools';
-import type { AppError } from '../../utils/appError';
+import { toStoredError, type AppError } from '../../utils/appError';
 
 export function createSuccessResult(
   text: string,
@@ -23,8 +23,8 @@ export function createFailureResult(
   const payload: ToolPayload = {
     kind: 'failure',
     skillName,
-    error: { code: error.code, values: error.values },
-    ...(cause && { cause: { code: cause.code, values: cause.values } }),
+    error: toStoredError(error),
+    ...(cause && { cause: toStoredError(cause) }),
   };
   return {
     text: `Error: ${(cause ?? error).message}. ${nextStep}`,

@@ -13,6 +13,7 @@ import type { Model } from '../../types/model';
 import { AppError } from '../../utils/appError';
 import { createId } from '../../utils/id';
 import { truncateText } from '../../utils/text';
+import { reportFailure } from '../reportFailure';
 import { applyReplyEvent } from './applyReplyEvent';
 import type { ConversationScope } from './conversationScope';
 import type { ConversationState } from './conversationState';
@@ -145,11 +146,9 @@ export function createReplyActions(scope: ConversationScope): ReplyActions {
             repository.createMessage(conversation.id, fields),
           emit(event) {
             // A full disk must not end a reply that the user can still read and copy.
-            try {
-              applyReplyEvent(scope, conversation.id, event);
-            } catch (error) {
-              showError(error);
-            }
+            reportFailure(context.notices, () =>
+              applyReplyEvent(scope, conversation.id, event),
+            );
           },
         },
         {
@@ -229,9 +228,8 @@ export function createReplyActions(scope: ConversationScope): ReplyActions {
 
   return {
     async sendMessage(text) {
-      await (
-        await submitQuestion({ text: text.trim() })
-      )?.reply;
+      const accepted = await submitQuestion({ text: text.trim() });
+      await accepted?.reply;
     },
 
     stopReply() {
@@ -245,22 +243,20 @@ export function createReplyActions(scope: ConversationScope): ReplyActions {
         .messages.filter(message => message.role === 'user')
         .at(-1);
       if (question !== undefined) {
-        await (
-          await submitQuestion({
-            text: question.text,
-            replacedMessageId: question.id,
-          })
-        )?.reply;
+        const accepted = await submitQuestion({
+          text: question.text,
+          replacedMessageId: question.id,
+        });
+        await accepted?.reply;
       }
     },
 
     async editMessage(messageId, text) {
-      return (
-        (await submitQuestion({
-          text: text.trim(),
-          replacedMessageId: messageId,
-        })) !== null
-      );
+      const accepted = await submitQuestion({
+        text: text.trim(),
+        replacedMessageId: messageId,
+      });
+      return accepted !== null;
     },
   };
 }

@@ -4,6 +4,7 @@ import {
 } from '../../services/audio/audioFiles';
 import { decodeAudioFile } from '../../services/audio/decodeAudioFile';
 import { recordAudio, type Recording } from '../../services/audio/recordAudio';
+import { getLoadedSession } from '../../services/inference/loadedSession';
 import type { RecordCollection } from '../../services/storage/recordCollection';
 import type { StoredAudio, Transcript } from '../../types/transcript';
 import { subscribeToAbort } from '../../utils/abort';
@@ -133,20 +134,14 @@ export function createCaptureActions(
     cancellation = new AbortController();
     const { signal } = cancellation;
     const id = createId(clock.getTime());
-    const session = modelSession.getState();
     const releaseKeepAwake = keepAwake.acquire();
     store.getState().stopPlayback();
     setCapture({ status: 'waiting' }, signal);
     try {
-      if (session.status !== 'ready') {
-        throw new AppError(
-          'modelNotLoaded',
-          `Expected session status=ready, actual=${session.status}`,
-        );
-      }
+      const { modelId } = getLoadedSession(modelSession);
       const audio = await acquireAudio(id, signal);
       if (audio !== null) {
-        await saveTranscript(id, session.modelId, audio);
+        await saveTranscript(id, modelId, audio);
         await store.getState().runTranscription(id);
       }
     } catch (cause) {
