@@ -20,6 +20,7 @@ async function sendCommand({ user, engine }, command, ...calls) {
 }
 
 beforeEach(() => setWindowSize(PHONE_WINDOW));
+afterEach(() => jest.useRealTimers());
 
 test('check 10: planting, watering three times and harvesting the top row scores 3', async () => {
   const app = await renderTask('Tiny Garden');
