@@ -1,5 +1,6 @@
 import { createStoredValue } from '../../src/services/storage/storedValue';
 import { gardenStateSchema } from '../../src/types/garden';
+import { getTimestamp } from '../../src/utils/timestamp';
 import type { SampleSeeder } from './sampleSeeder';
 
 export const COMMAND_SAMPLES: SampleSeeder[] = [
@@ -23,6 +24,6 @@ export const COMMAND_SAMPLES: SampleSeeder[] = [
         { plant: 'carrot', count: 3 },
       ],
       lastPlotNumbers: [7],
-      updatedAt: new Date(clock.getTime()).toISOString(),
+      updatedAt: getTimestamp(clock),
     }),
 ];

@@ -2,6 +2,7 @@ import { createCatalogModel } from '../../src/services/models/catalog';
 import { getModelFilePath } from '../../src/services/models/modelFiles';
 import { createModelRecords } from '../../src/services/models/modelRecords';
 import type { Model } from '../../src/types/model';
+import { getTimestamp } from '../../src/utils/timestamp';
 import { GENERATED_MODELS } from '../hosts/devCatalog';
 import type { StandIns } from '../standIns/createStandIns';
 
@@ -32,7 +33,7 @@ export function installModel(
   const model: Model = {
     ...createCatalogModel(
       { ...generatedModel.entry, id, files },
-      new Date(clock.getTime()).toISOString(),
+      getTimestamp(clock),
     ),
     state: 'ready',
     downloadProgress: 1,

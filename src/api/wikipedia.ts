@@ -4,6 +4,7 @@ import type { NetworkClient } from '../types/network';
 import type { Clock } from '../types/platform';
 import { waitForTimeout } from '../utils/abort';
 import { AppError } from '../utils/appError';
+import { parseJson } from '../utils/json';
 import { truncateText } from '../utils/text';
 import { encodeUrlComponent } from '../utils/urlComponent';
 import { createHttpError } from './httpError';
@@ -58,14 +59,14 @@ async function authorizeWikimediaHost(host: string): Promise<void> {
 }
 
 function parseBody<Body>(text: string, schema: z.ZodType<Body>): Body {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
+  const body = parseJson(text, schema);
+  if (body === undefined) {
     throw new AppError(
       'wikipediaResponseInvalid',
       'The Wikipedia response does not match its schema',
     );
   }
+  return body;
 }
 
 /** `Retry-After` holds seconds or an HTTP date. */

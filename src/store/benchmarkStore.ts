@@ -1,5 +1,4 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { DIRECTORIES } from '../config/directories';
 import { createBenchmarkCsv } from '../services/benchmark/benchmarkCsv';
 import {
   createBenchmarkRecords,
@@ -17,10 +16,12 @@ import {
   type ProcessorChoice,
   type Trial,
 } from '../services/benchmark/optimizeSettings';
+import { shareTextFile } from '../services/device/shareTextFile';
 import {
-  getDefaultThreadCount,
   getRequestedSettings,
+  resolveThreadCount,
 } from '../services/inference/engineSettings';
+import { readOlderRecords } from '../services/storage/readOlderRecords';
 import { createStoredValue } from '../services/storage/storedValue';
 import {
   benchmarkConfigSchema,
@@ -31,7 +32,6 @@ import type { BenchmarkRequest, BenchmarkSample } from '../types/engine';
 import type { Model } from '../types/model';
 import { subscribeToAbort } from '../utils/abort';
 import { toAppError, type AppError } from '../utils/appError';
-import { encodeUtf8 } from '../utils/text';
 import { reportFailure } from './reportFailure';
 import type { StoreContext } from './storeContext';
 
@@ -89,8 +89,6 @@ export function createBenchmarkStore(
     'benchmarkConfig',
     benchmarkConfigSchema,
   );
-  /** Ids that no page has read yet, oldest first. Undefined until the first page. */
-  let unreadIds: string[] | undefined;
   let controller = new AbortController();
   subscribeToAbort(context.disposeSignal, () => controller.abort());
 
@@ -118,7 +116,7 @@ export function createBenchmarkStore(
 
   return createStore<BenchmarkState>((set, get) => {
     function loadFirstPage(): void {
-      if (unreadIds === undefined) {
+      if (get().runs.length === 0) {
         get().loadMoreRuns();
       }
     }
@@ -165,15 +163,10 @@ export function createBenchmarkStore(
 
     async function optimize(job: MeasurementJob): Promise<void> {
       const { model, signal } = job;
-      const { backend, threadCount } = getRequestedSettings(
-        model,
-        settings.getState(),
-      );
+      const requested = getRequestedSettings(model, settings.getState());
       const current = {
-        backend,
-        threadCount:
-          threadCount ??
-          getDefaultThreadCount(await services.device.getProcessorCount()),
+        backend: requested.backend,
+        threadCount: await resolveThreadCount(requested, services.device),
       };
       // No task may find the model loaded with the settings of a trial.
       const unsubscribe = subscribeToAbort(
@@ -221,12 +214,9 @@ export function createBenchmarkStore(
         reportFailure(notices, () => storedConfig.write(get().config));
       },
       loadMoreRuns() {
-        unreadIds ??= records.getIds();
-        const page = records.readMany(unreadIds.splice(-PAGE_SIZE)).reverse();
-        set({
-          runs: [...get().runs, ...page],
-          hasMoreRuns: unreadIds.length > 0,
-        });
+        const { runs } = get();
+        const page = readOlderRecords(records, runs, PAGE_SIZE);
+        set({ runs: [...runs, ...page.records], hasMoreRuns: page.hasMore });
       },
       runBenchmark(model) {
         const { config } = get();
@@ -277,17 +267,12 @@ export function createBenchmarkStore(
         });
       },
       async shareCsv(run) {
-        const csv = createBenchmarkCsv(
-          run === undefined ? records.readMany() : [run],
-          services.device,
-        );
-        const path = `${DIRECTORIES.temporary}/cloche-benchmark.csv`;
-        try {
-          await services.fileSystem.writeBytes(path, encodeUtf8(csv));
-          await services.sharing.shareFile(path, 'text/csv');
-        } catch (error) {
-          notices.getState().showError(error);
-        }
+        const runs = run === undefined ? records.readMany() : [run];
+        await shareTextFile(services, {
+          name: 'cloche-benchmark.csv',
+          mimeType: 'text/csv',
+          text: createBenchmarkCsv(runs, services.device),
+        }).catch(notices.getState().showError);
       },
     };
   });

@@ -11,6 +11,7 @@ import {
   type GardenState,
   type GardenStep,
 } from '../types/garden';
+import { getTimestamp } from '../utils/timestamp';
 import { createCommandLog, type CommandLogState } from './commandLog';
 import { reportFailure } from './reportFailure';
 import type { StoreContext } from './storeContext';
@@ -27,10 +28,6 @@ export function createGardenStore(
   const { storage, clock } = context.services;
   const storedGarden = createStoredValue(storage, 'garden', gardenStateSchema);
 
-  function getTimestamp(): string {
-    return new Date(clock.getTime()).toISOString();
-  }
-
   return createStore<GardenStoreState>((set, get, store) => {
     function saveGarden(garden: GardenState): void {
       storedGarden.write(garden);
@@ -39,7 +36,7 @@ export function createGardenStore(
 
     /** Saves once, so that a command applies in full or not at all. */
     function applyMoves(moves: GardenMove[]): GardenStep[] {
-      let garden = { ...get().garden, updatedAt: getTimestamp() };
+      let garden = { ...get().garden, updatedAt: getTimestamp(clock) };
       const steps = moves.map(move => {
         const step = applyMove(garden, move);
         garden = step.garden;
@@ -50,7 +47,7 @@ export function createGardenStore(
     }
 
     return {
-      garden: storedGarden.read() ?? createEmptyGarden(getTimestamp()),
+      garden: storedGarden.read() ?? createEmptyGarden(getTimestamp(clock)),
       ...createCommandLog(context, store, {
         vocabulary: GARDEN_VOCABULARY,
         describeState: () => describeGarden(get().garden),
@@ -58,7 +55,7 @@ export function createGardenStore(
       }),
       resetGarden() {
         reportFailure(context.notices, () => {
-          saveGarden(createEmptyGarden(getTimestamp()));
+          saveGarden(createEmptyGarden(getTimestamp(clock)));
           get().clearEntries();
         });
       },

@@ -12,6 +12,8 @@ import {
   buildPromptText,
   createSingleTurnPrompt,
 } from '../services/promptLab/templates';
+import { throttleCheckpoints } from '../services/storage/checkpoints';
+import { readOlderRecords } from '../services/storage/readOlderRecords';
 import { createStoredValue } from '../services/storage/storedValue';
 import type { StoredError } from '../types/conversation';
 import type { Model } from '../types/model';
@@ -26,8 +28,6 @@ import { reportFailure } from './reportFailure';
 import type { StoreContext } from './storeContext';
 
 const PAGE_SIZE = 30;
-/** A killed process loses at most this much of the output. */
-const SAVE_INTERVAL_MS = 1000;
 
 export interface PromptLabState {
   draft: PromptDraft;
@@ -67,8 +67,6 @@ export function createPromptLabStore({
     'promptDraft',
     promptDraftSchema,
   );
-  /** Ids that no page has read yet, oldest first. Undefined until the first page. */
-  let unreadIds: string[] | undefined;
   let controller = new AbortController();
 
   return createStore<PromptLabState>((set, get) => {
@@ -108,19 +106,17 @@ export function createPromptLabStore({
 
     async function streamRun(run: PromptRun): Promise<void> {
       controller = new AbortController();
-      let savedAtMs = -Infinity;
+      const saveCheckpoint = throttleCheckpoints<PromptRun>(clock, liveRun =>
+        reportFailure(notices, () => records.save(liveRun)),
+      );
       const finalRun = await generateRunOutput(
         inference,
         run,
         controller.signal,
         liveRun => {
-          if (get().liveRun?.id !== run.id) {
-            return;
-          }
-          set({ liveRun });
-          if (clock.getUptimeMs() - savedAtMs >= SAVE_INTERVAL_MS) {
-            savedAtMs = clock.getUptimeMs();
-            reportFailure(notices, () => records.save(liveRun));
+          if (get().liveRun?.id === run.id) {
+            set({ liveRun });
+            saveCheckpoint(liveRun);
           }
         },
       );
@@ -143,7 +139,7 @@ export function createPromptLabStore({
         notices.getState().showError(error);
         return;
       }
-      if (unreadIds === undefined) {
+      if (get().runs.length === 0) {
         get().loadMoreRuns();
       }
       try {
@@ -178,10 +174,10 @@ export function createPromptLabStore({
       repeatRun: startRun,
       stopRun: () => controller.abort(),
       loadMoreRuns() {
-        unreadIds ??= records.getIds();
-        const page = records.readMany(unreadIds.splice(-PAGE_SIZE)).reverse();
-        if (page.length > 0) {
-          set({ runs: [...get().runs, ...page.map(markInterrupted)] });
+        const { runs } = get();
+        const page = readOlderRecords(records, runs, PAGE_SIZE);
+        if (page.records.length > 0) {
+          set({ runs: [...runs, ...page.records.map(markInterrupted)] });
         }
       },
       showRuns: ids => set({ shownRunIds: [...ids].sort(), error: null }),

@@ -5,6 +5,7 @@ import {
   removeOrphanChunks,
 } from '../services/audio/audioFiles';
 import { createTranscriptRecords } from '../services/audio/transcriptRecords';
+import { readOlderRecords } from '../services/storage/readOlderRecords';
 import { createStoredValue } from '../services/storage/storedValue';
 import { scribeOptionsSchema } from '../types/transcript';
 import { reportFailure } from './reportFailure';
@@ -48,16 +49,15 @@ export function createTranscriptStore(context: StoreContext): TranscriptStore {
     },
 
     loadTranscripts(minCount) {
-      if (!get().hasMoreTranscripts || get().transcripts.length >= minCount) {
-        return;
+      const { transcripts, hasMoreTranscripts } = get();
+      const missingCount = minCount - transcripts.length;
+      if (hasMoreTranscripts && missingCount > 0) {
+        const page = readOlderRecords(records, transcripts, missingCount);
+        set({
+          transcripts: [...transcripts, ...page.records],
+          hasMoreTranscripts: page.hasMore,
+        });
       }
-      const transcripts = [...get().transcripts];
-      const loadedIds = new Set(transcripts.map(transcript => transcript.id));
-      const remainingIds = records.getIds().filter(id => !loadedIds.has(id));
-      while (transcripts.length < minCount && remainingIds.length > 0) {
-        transcripts.push(...records.readMany(remainingIds.splice(-1)));
-      }
-      set({ transcripts, hasMoreTranscripts: remainingIds.length > 0 });
     },
 
     openTranscript: id => set({ openTranscriptId: id }),

@@ -101,7 +101,7 @@ export interface BenchmarkSample {
 
 /**
  * One model in native memory. Except for `stop` and `readModelHeader`, calls
- * must not overlap; ModelSession is the queue that guarantees it.
+ * must not overlap; the app's CallQueue guarantees it.
  */
 export interface InferenceEngine {
   /** GGUF metadata keys and `version`, as strings. Rejects for a file that is not GGUF. */

@@ -8,7 +8,6 @@ export const PROMPT_TEMPLATES = [
   'code',
   'freeForm',
 ] as const;
-export type PromptTemplate = (typeof PROMPT_TEMPLATES)[number];
 
 /** The tones, summary styles and programming languages. The first of each is the default. */
 export const TEMPLATE_OPTIONS = {

@@ -8,7 +8,7 @@ import {
 import { MOTION } from '../../theme/tokens';
 
 /** Limits `progress` to the range from 0 to 1; NaN becomes 0. */
-export function clampProgress(progress: number): number {
+function clampProgress(progress: number): number {
   return Math.min(1, Math.max(0, progress || 0));
 }
 

@@ -3,9 +3,9 @@ import type {
   CommandInput,
   CommandTool,
   CommandVocabulary,
-  RawCall,
 } from '../../types/commands';
 import type { ChatPrompt } from '../../types/engine';
+import { parseJson } from '../../utils/json';
 import {
   matchAnyOf,
   matchCharacterClass,
@@ -80,19 +80,11 @@ function createPrompt(
   };
 }
 
-function parseOutput(text: string): RawCall[] | null {
-  try {
-    return rawCallsSchema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
-
 /** For any model with a chat template: the calls are a JSON list. */
 export const CHAT_TEMPLATE_FORMAT: PromptFormat = {
   syntax: JSON_SYNTAX,
   createPrompt,
   createPromptPrefix: (vocabulary, stateText) =>
     createPrompt(vocabulary, { stateText, command: '' }),
-  parseOutput,
+  parseOutput: text => parseJson(text, rawCallsSchema) ?? null,
 };

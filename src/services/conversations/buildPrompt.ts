@@ -20,6 +20,11 @@ export interface PromptFrame {
   imagePath?: string;
 }
 
+/** A turn that is not stored, for counting tokens and for prefill. */
+export function createUnsentTurn(text: string): Turn {
+  return { question: { id: '', text }, responses: [] };
+}
+
 export function groupIntoTurns(messages: Message[]): Turn[] {
   const turns: Turn[] = [];
   for (const message of messages) {

@@ -1,4 +1,4 @@
-import type { Turn } from './buildPrompt';
+import { createUnsentTurn, type Turn } from './buildPrompt';
 
 /** Largest share of the context that is kept free for the reply. */
 const MAX_RESERVED_FRACTION = 1 / 4;
@@ -8,10 +8,6 @@ const NEXT_MESSAGE_FRACTION = 1 / 16;
 export interface ContextLimits {
   contextLength: number;
   maxTokens: number;
-}
-
-export function createEmptyTurn(): Turn {
-  return { question: { id: '', text: '' }, responses: [] };
 }
 
 /** The lowest index up to `maxIndex` for which `isAccepted` holds, given that it holds for all higher ones. */
@@ -50,7 +46,7 @@ export async function selectTurns(
     contextLength - Math.min(maxTokens, contextLength * MAX_RESERVED_FRACTION);
   const historyBudget = promptBudget - contextLength * NEXT_MESSAGE_FRACTION;
   const countHistoryFrom = (index: number): Promise<number> =>
-    countTokens([...turns.slice(index, lastIndex), createEmptyTurn()]);
+    countTokens([...turns.slice(index, lastIndex), createUnsentTurn('')]);
 
   const tokenCount = await countTokens(turns);
   if (

@@ -1,8 +1,7 @@
 import type { i18n } from 'i18next';
-import { DIRECTORIES } from '../../config/directories';
 import type { Conversation, Message } from '../../types/conversation';
 import type { AppServices } from '../../types/services';
-import { encodeUtf8 } from '../../utils/text';
+import { shareTextFile } from '../device/shareTextFile';
 
 /** In code points; at four bytes each, the name stays below the 255-byte limit of both platforms. */
 const MAX_FILE_NAME_LENGTH = 50;
@@ -68,16 +67,14 @@ export function createExportFileName(title: string): string {
 
 /** Opens the share sheet with the conversation as a Markdown file. */
 export async function exportConversation(
-  { fileSystem, sharing }: AppServices,
+  services: AppServices,
   translator: i18n,
   conversation: Conversation,
   messages: Message[],
 ): Promise<void> {
-  // The receiving app may read the file after the sheet closes, so it stays until the next launch.
-  const path = `${DIRECTORIES.temporary}/${createExportFileName(conversation.title)}`;
-  await fileSystem.writeBytes(
-    path,
-    encodeUtf8(formatConversation(translator, conversation, messages)),
-  );
-  await sharing.shareFile(path, 'text/markdown');
+  await shareTextFile(services, {
+    name: createExportFileName(conversation.title),
+    mimeType: 'text/markdown',
+    text: formatConversation(translator, conversation, messages),
+  });
 }

@@ -8,13 +8,13 @@ import type { GenerationParams } from '../../types/model';
 import type { Clock } from '../../types/platform';
 import type { ToolProvider } from '../../types/tools';
 import { toAppError, toStoredError } from '../../utils/appError';
+import { isOutputTruncated } from '../inference/outputLimits';
+import { throttleCheckpoints } from '../storage/checkpoints';
 import { buildPrompt, type PromptFrame, type Turn } from './buildPrompt';
 import { selectTurns } from './contextWindow';
 import { createToolResultBudget } from './toolResultBudget';
 
 export const MAX_TOOL_CALL_COUNT = 5;
-/** At most this much of a reply is lost when the process dies. */
-export const CHECKPOINT_INTERVAL_MS = 1000;
 
 export type LiveOutput = GenerationOutput & { reasoningMs?: number };
 
@@ -77,10 +77,7 @@ function getResultFields(result: TimedGenerationResult): Partial<Message> {
     status: result.finishReason === 'stopped' ? 'stopped' : 'done',
     tokensPerSec: result.tokensPerSec || undefined,
     ttftMs: result.ttftMs,
-    isTruncated:
-      result.finishReason === 'maxTokens' ||
-      result.finishReason === 'contextFull' ||
-      undefined,
+    isTruncated: isOutputTruncated(result) || undefined,
   };
 }
 
@@ -136,7 +133,9 @@ export async function generateReply(
       status: 'streaming',
     });
     let firstOutputMs: number | undefined;
-    let checkpointMs = -Infinity;
+    const saveCheckpoint = throttleCheckpoints<Message>(clock, checkpoint =>
+      emit({ type: 'checkpoint', message: checkpoint }),
+    );
     emit({ type: 'message', message });
 
     function handleOutput({ text, reasoning }: GenerationOutput): void {
@@ -157,10 +156,7 @@ export async function generateReply(
         messageId: message.id,
         output: { text, reasoning, reasoningMs },
       });
-      if (timeMs - checkpointMs >= CHECKPOINT_INTERVAL_MS) {
-        checkpointMs = timeMs;
-        emit({ type: 'checkpoint', message });
-      }
+      saveCheckpoint(message);
     }
 
     let result: TimedGenerationResult;

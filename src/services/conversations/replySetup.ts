@@ -8,7 +8,12 @@ import type { ToolProvider } from '../../types/tools';
 import { encodeUtf8 } from '../../utils/text';
 import { getRecommendedParams } from '../inference/generationParams';
 import { assertPromptFits } from '../inference/outputLimits';
-import { buildPrompt, groupIntoTurns, type Turn } from './buildPrompt';
+import {
+  buildPrompt,
+  createUnsentTurn,
+  groupIntoTurns,
+  type Turn,
+} from './buildPrompt';
 import type { ConversationRepository } from './conversationRepository';
 import type { ReplySetup } from './generateReply';
 
@@ -78,8 +83,6 @@ export async function assertMessageFits(
   text: string,
   signal: AbortSignal,
 ): Promise<void> {
-  const prompt = buildPrompt(frame, [
-    { question: { id: '', text }, responses: [] },
-  ]);
+  const prompt = buildPrompt(frame, [createUnsentTurn(text)]);
   assertPromptFits(await inference.countTokens(prompt, { signal }), session);
 }

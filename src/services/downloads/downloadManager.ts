@@ -1,5 +1,7 @@
 import type { Model } from '../../types/model';
 import { AppError } from '../../utils/appError';
+import { getTimestamp } from '../../utils/timestamp';
+import { createCallQueue } from '../inference/callQueue';
 import { assertFreeSpace, measureQueuedBytes } from '../models/freeSpace';
 import {
   getPartialPath,
@@ -32,14 +34,8 @@ export function createDownloadManager(
   const { records } = context;
   const { fileSystem, device, network, clock } = context.services;
   const queue = startDownloadQueue(context, listeners, disposeSignal);
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
   /** Two requests must not claim the same free space, and a removal must not delete the files of a later download. */
-  function runExclusively(operation: () => Promise<void>): Promise<void> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
+  const operations = createCallQueue();
 
   /** Files left by a failed download or an unreadable record are reused, but verified again: the catalog may have changed. */
   async function prepareLeftoverFiles(model: Model): Promise<void> {
@@ -71,7 +67,7 @@ export function createDownloadManager(
     }
     const isRestart = record === undefined || record.state === 'failed';
     const model = isRestart
-      ? { ...requestedModel, addedAt: new Date(clock.getTime()).toISOString() }
+      ? { ...requestedModel, addedAt: getTimestamp(clock) }
       : record;
     if (isRestart) {
       await prepareLeftoverFiles(model);
@@ -106,7 +102,7 @@ export function createDownloadManager(
     modelId: string,
     engineRelease?: Promise<void>,
   ): Promise<void> {
-    return runExclusively(async () => {
+    return operations.enqueue(async () => {
       await engineRelease;
       await queue.waitForStop(modelId);
       await removeModelFiles(fileSystem, modelId, records.get(modelId)?.files);
@@ -115,7 +111,7 @@ export function createDownloadManager(
 
   return {
     enqueueDownload: (model, isMeteredAllowed) =>
-      runExclusively(() => enqueueDownload(model, isMeteredAllowed)),
+      operations.enqueue(() => enqueueDownload(model, isMeteredAllowed)),
     async pauseDownload(modelId) {
       const download = records.get(modelId)?.download;
       if (download !== undefined) {

@@ -6,7 +6,7 @@ export interface QueueOptions {
   isIdleWork?: boolean;
 }
 
-/** Runs native calls one at a time. An aborted job still gets its turn and must return promptly. */
+/** Runs jobs one at a time. An aborted job still gets its turn and must return promptly. */
 export interface CallQueue {
   enqueue<Result>(
     job: (signal: AbortSignal) => Promise<Result>,

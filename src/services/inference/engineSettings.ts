@@ -1,5 +1,6 @@
 import type { EngineSettings } from '../../types/engine';
 import type { Model } from '../../types/model';
+import type { DeviceInformation } from '../../types/platform';
 import type { Settings } from '../../types/settings';
 
 const MAX_DEFAULT_THREAD_COUNT = 4;
@@ -24,4 +25,11 @@ export function getRequestedSettings(
     contextLength: model.contextLength,
     ...settings.engineOverridesByModel[model.id],
   };
+}
+
+export async function resolveThreadCount(
+  { threadCount }: RequestedSettings,
+  device: DeviceInformation,
+): Promise<number> {
+  return threadCount ?? getDefaultThreadCount(await device.getProcessorCount());
 }

@@ -10,12 +10,13 @@ import type { Settings } from '../../types/settings';
 import { raceAbort } from '../../utils/abort';
 import { AppError, toAppError } from '../../utils/appError';
 import { createEmitter } from '../../utils/emitter';
+import { getTimestamp } from '../../utils/timestamp';
 import { detectAppSwitch } from '../device/detectAppSwitch';
 import { waitForForeground } from '../device/waitForForeground';
 import type { CallQueue } from './callQueue';
 import {
-  getDefaultThreadCount,
   getRequestedSettings,
+  resolveThreadCount,
   type RequestedSettings,
 } from './engineSettings';
 import { runWithLoadMarker } from './loadMarker';
@@ -83,9 +84,7 @@ export function createModelSession(
     requested: RequestedSettings,
     signal: AbortSignal,
   ): Promise<LoadedModelSession> {
-    const threadCount =
-      requested.threadCount ??
-      getDefaultThreadCount(await device.getProcessorCount());
+    const threadCount = await resolveThreadCount(requested, device);
     const settings = { ...requested, threadCount };
     const drafter = model.supportsMtp
       ? model.files.find(file => file.role === 'drafter')
@@ -107,7 +106,7 @@ export function createModelSession(
     hasNativeContext = true;
     return {
       modelId: model.id,
-      loadedAt: new Date(clock.getTime()).toISOString(),
+      loadedAt: getTimestamp(clock),
       model,
       settings: { ...settings, backend },
       isMtpEnabled,

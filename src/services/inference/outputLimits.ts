@@ -1,4 +1,4 @@
-import type { GenerationRequest } from '../../types/engine';
+import type { GenerationRequest, GenerationResult } from '../../types/engine';
 import type { LoadedModelSession } from '../../types/inference';
 import { AppError } from '../../utils/appError';
 
@@ -40,4 +40,9 @@ export function applyOutputLimits(
     ...request,
     params: { ...request.params, maxTokens },
   };
+}
+
+/** True when the output ended at the token limit or the context limit. */
+export function isOutputTruncated({ finishReason }: GenerationResult): boolean {
+  return finishReason === 'maxTokens' || finishReason === 'contextFull';
 }

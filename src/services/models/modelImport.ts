@@ -5,6 +5,7 @@ import type { AppServices } from '../../types/services';
 import { AppError, toAppError } from '../../utils/appError';
 import { BYTES_PER_MB } from '../../utils/format';
 import { createId } from '../../utils/id';
+import { getTimestamp } from '../../utils/timestamp';
 import { assertFreeSpace, measureQueuedBytes } from './freeSpace';
 import {
   createImportedModel,
@@ -99,12 +100,7 @@ export async function saveImportedModel(
 ): Promise<Model> {
   const { fileSystem, clock } = services;
   const id = IMPORTED_ID_PREFIX + createId(clock.getTime());
-  const model = createImportedModel(
-    id,
-    draft,
-    options,
-    new Date(clock.getTime()).toISOString(),
-  );
+  const model = createImportedModel(id, draft, options, getTimestamp(clock));
   try {
     await fileSystem.move(draft.weights.path, model.fileUri);
     if (draft.projector !== undefined) {

@@ -1,6 +1,7 @@
 import type { InferenceRunner } from '../../types/inference';
 import type { PromptRun } from '../../types/promptRun';
 import { toAppError, toStoredError } from '../../utils/appError';
+import { isOutputTruncated } from '../inference/outputLimits';
 import { createSingleTurnPrompt } from './templates';
 
 /** Resolves with the run in its final state, also after a stop or an error. */
@@ -12,27 +13,24 @@ export async function generateRunOutput(
 ): Promise<PromptRun> {
   let output = '';
   try {
-    const { text, tokensPerSec, ttftMs, finishReason } =
-      await inference.generate(
-        { prompt: createSingleTurnPrompt(run.prompt), params: run.params },
-        {
-          signal,
-          isCacheCleared: true,
-          onOutput(partial) {
-            output = partial.text;
-            onProgress({ ...run, output });
-          },
+    const result = await inference.generate(
+      { prompt: createSingleTurnPrompt(run.prompt), params: run.params },
+      {
+        signal,
+        isCacheCleared: true,
+        onOutput(partial) {
+          output = partial.text;
+          onProgress({ ...run, output });
         },
-      );
-    const isTruncated =
-      finishReason === 'maxTokens' || finishReason === 'contextFull';
+      },
+    );
     return {
       ...run,
-      output: text,
-      tokensPerSec,
-      ttftMs,
-      isTruncated,
-      status: finishReason === 'stopped' ? 'stopped' : 'done',
+      output: result.text,
+      tokensPerSec: result.tokensPerSec,
+      ttftMs: result.ttftMs,
+      isTruncated: isOutputTruncated(result),
+      status: result.finishReason === 'stopped' ? 'stopped' : 'done',
     };
   } catch (cause) {
     const error = toStoredError(toAppError(cause, 'generationFailed'));

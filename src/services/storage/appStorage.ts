@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../types/platform';
 import type { AppServices } from '../../types/services';
 import { toAppError } from '../../utils/appError';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 const SCHEMA_VERSION_KEY = 'schemaVersion';
 
 /**

@@ -1,22 +1,12 @@
 import type { ZodType } from 'zod';
 import type { KeyValueStorage } from '../../types/platform';
+import { parseJson } from '../../utils/json';
 
 export interface StoredValue<Value> {
   /** Undefined when the key is missing or its content fails the schema. */
   read(): Value | undefined;
   write(value: Value): void;
   remove(): void;
-}
-
-function parseJson<Value>(
-  json: string | undefined,
-  schema: ZodType<Value>,
-): Value | undefined {
-  try {
-    return json === undefined ? undefined : schema.parse(JSON.parse(json));
-  } catch {
-    return undefined;
-  }
 }
 
 /** Copies invalid content to the first free `invalid/<n>/<key>`, so that a write cannot destroy it. */
@@ -39,7 +29,10 @@ export function createStoredValue<Value>(
   schema: ZodType<Value>,
 ): StoredValue<Value> {
   return {
-    read: () => parseJson(storage.getString(key), schema),
+    read() {
+      const content = storage.getString(key);
+      return content === undefined ? undefined : parseJson(content, schema);
+    },
     write(value) {
       const content = storage.getString(key);
       if (content !== undefined && parseJson(content, schema) === undefined) {

@@ -1,7 +1,8 @@
 import { searchConversations } from '../../services/conversations/searchConversations';
+import { readOlderRecords } from '../../services/storage/readOlderRecords';
 import type { Conversation } from '../../types/conversation';
-import { reportFailure } from '../reportFailure';
 import { chunkItems } from '../../utils/chunkItems';
+import { reportFailure } from '../reportFailure';
 import type { ConversationScope } from './conversationScope';
 import type { ConversationState } from './conversationState';
 import { readMessages, readNewConversationState } from './openActions';
@@ -62,18 +63,16 @@ export function createHistoryActions(scope: ConversationScope): HistoryActions {
 
   return {
     loadMoreHistory() {
-      const history = [...store.getState().history];
-      const loadedIds = new Set(history.map(entry => entry.id));
-      const remainingIds = repository.conversations
-        .getIds()
-        .filter(id => !loadedIds.has(id));
-      const targetLength = history.length + HISTORY_PAGE_SIZE;
-      while (history.length < targetLength && remainingIds.length > 0) {
-        history.push(
-          ...repository.conversations.readMany(remainingIds.splice(-1)),
-        );
-      }
-      store.setState({ history, hasMoreHistory: remainingIds.length > 0 });
+      const { history } = store.getState();
+      const page = readOlderRecords(
+        repository.conversations,
+        history,
+        HISTORY_PAGE_SIZE,
+      );
+      store.setState({
+        history: [...history, ...page.records],
+        hasMoreHistory: page.hasMore,
+      });
     },
     countConversations: () => repository.conversations.getIds().length,
     searchHistory: (query, signal) =>

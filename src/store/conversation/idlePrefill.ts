@@ -1,4 +1,7 @@
-import { buildPrompt } from '../../services/conversations/buildPrompt';
+import {
+  buildPrompt,
+  createUnsentTurn,
+} from '../../services/conversations/buildPrompt';
 import { selectPromptTurns } from '../../services/conversations/generateReply';
 import { readContextTurns } from '../../services/conversations/replySetup';
 import { subscribeToAbort } from '../../utils/abort';
@@ -36,10 +39,7 @@ async function prefillNextTurn(
     conversation === null
       ? []
       : readContextTurns(scope.repository, conversation);
-  const nextTurn = {
-    question: { id: '', text: getStableDraft(draft) },
-    responses: [],
-  };
+  const nextTurn = createUnsentTurn(getStableDraft(draft));
   const { instructions, tools, imagePath } = setup.frame;
   if (
     history.length === 0 &&

@@ -13,6 +13,7 @@ import type { Model } from '../../types/model';
 import { AppError } from '../../utils/appError';
 import { createId } from '../../utils/id';
 import { truncateText } from '../../utils/text';
+import { getTimestamp } from '../../utils/timestamp';
 import { reportFailure } from '../reportFailure';
 import { applyReplyEvent } from './applyReplyEvent';
 import type { ConversationScope } from './conversationScope';
@@ -39,7 +40,7 @@ export function createReplyActions(scope: ConversationScope): ReplyActions {
 
   function createConversation(text: string, model: Model): Conversation {
     const pendingImage = drafts.pendingImage.read();
-    const createdAt = new Date(clock.getTime()).toISOString();
+    const createdAt = getTimestamp(clock);
     return {
       id: pendingImage?.conversationId ?? createId(clock.getTime()),
       task,

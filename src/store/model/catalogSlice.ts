@@ -7,6 +7,7 @@ import {
   validateCatalog,
   type CachedCatalog,
 } from '../../services/models/catalog';
+import { getTimestamp } from '../../utils/timestamp';
 import type { StoreContext } from '../storeContext';
 import type { CatalogSlice, ModelState } from './modelState';
 
@@ -16,16 +17,12 @@ export function createCatalogSlice(
 ): CatalogSlice {
   const cache = createCatalogCache(services.storage);
 
-  function getTimestamp(): string {
-    return new Date(services.clock.getTime()).toISOString();
-  }
-
   function createCatalogState(
     cached: CachedCatalog | undefined,
   ): Pick<CatalogSlice, 'catalogModels' | 'catalogRefreshedAt'> {
     const entries =
       cached?.entries ?? validateCatalog(services.config.bundledCatalog);
-    const addedAt = getTimestamp();
+    const addedAt = getTimestamp(services.clock);
     return {
       catalogModels: entries.map(entry => createCatalogModel(entry, addedAt)),
       catalogRefreshedAt: cached?.refreshedAt ?? null,
@@ -41,7 +38,7 @@ export function createCatalogSlice(
         const entries = parseCatalog(
           await fetchCatalogText(networkClient, address, disposeSignal),
         );
-        const cached = { entries, refreshedAt: getTimestamp() };
+        const cached = { entries, refreshedAt: getTimestamp(services.clock) };
         cache.write(cached);
         settings.getState().updateSettings({
           catalogUrl: address === services.config.catalogUrl ? null : address,

@@ -10,6 +10,7 @@ import type { StoredAudio, Transcript } from '../../types/transcript';
 import { subscribeToAbort } from '../../utils/abort';
 import { AppError, toAppError } from '../../utils/appError';
 import { createId } from '../../utils/id';
+import { getTimestamp } from '../../utils/timestamp';
 import type { StoreContext } from '../storeContext';
 import {
   isScribeBusy,
@@ -114,7 +115,7 @@ export function createCaptureActions(
       mode,
       targetLang: mode === 'translate' ? targetLang : undefined,
       text: '',
-      createdAt: new Date(clock.getTime()).toISOString(),
+      createdAt: getTimestamp(clock),
     };
     try {
       records.save(transcript);

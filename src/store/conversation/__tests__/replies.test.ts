@@ -1,4 +1,4 @@
-import { CHECKPOINT_INTERVAL_MS } from '../../../services/conversations/generateReply';
+import { CHECKPOINT_INTERVAL_MS } from '../../../services/storage/checkpoints';
 import { createWords, startChat } from './conversationTestKit';
 
 afterEach(() => jest.useRealTimers());
