@@ -1,6 +1,6 @@
 import { createLoadMarker } from '../../src/services/inference/loadMarker';
 import { installModel } from '../samples/installModel';
-import { SAMPLE_SEEDERS } from '../samples/sampleSeeders';
+import { seedSavedWork } from '../samples/seedSavedWork';
 import type { StandIns } from '../standIns/createStandIns';
 
 export interface Scenario {
@@ -29,9 +29,7 @@ export const SCENARIOS = {
     label: 'Models and saved work',
     async apply(services) {
       installModels(services);
-      for (const seedSamples of SAMPLE_SEEDERS) {
-        await seedSamples(services);
-      }
+      await seedSavedWork(services);
     },
   },
   offline: {

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { writeChunkFiles } from '../../src/services/audio/audioFiles';
 import { SAMPLE_RATE } from '../../src/services/audio/chunking';
 import { createTranscriptRecords } from '../../src/services/audio/transcriptRecords';
@@ -8,9 +9,6 @@ import { TRANSCRIPT_PARTS } from '../replies/media';
 import type { StandIns } from '../standIns/createStandIns';
 import { getSpeechLikeSample } from '../standIns/wavFiles';
 import { DEFAULT_MODEL_ID } from './installModel';
-import type { SampleSeeder } from './sampleSeeder';
-
-const MS_PER_HOUR = 3_600_000;
 
 export interface SampleTranscript {
   durationSec: number;
@@ -27,7 +25,7 @@ export async function saveSampleTranscript(
   sample: SampleTranscript,
 ): Promise<Transcript> {
   const { durationSec, texts, ageHours = 0, targetLang, fileName } = sample;
-  const timeMs = clock.getTime() - ageHours * MS_PER_HOUR;
+  const timeMs = clock.getTime() - ageHours * millisecondsInHour;
   const id = createId(timeMs);
   const audio = await writeChunkFiles(
     fileSystem,
@@ -106,7 +104,8 @@ const SAMPLES: SampleTranscript[] = [
   },
 ];
 
-export const AUDIO_SAMPLES: SampleSeeder[] = SAMPLES.map(
-  sample => async services =>
-    void (await saveSampleTranscript(services, sample)),
-);
+export async function seedTranscripts(services: StandIns): Promise<void> {
+  for (const sample of SAMPLES) {
+    await saveSampleTranscript(services, sample);
+  }
+}

@@ -1,11 +1,9 @@
-import { createConversationRepository } from '../../src/services/conversations/conversationRepository';
+import { millisecondsInHour } from 'date-fns/constants';
 import { DIRECTORIES } from '../../src/config/directories';
+import { createConversationRepository } from '../../src/services/conversations/conversationRepository';
 import type { ConversationTask, Message } from '../../src/types/conversation';
 import { createId } from '../../src/utils/id';
 import type { StandIns } from '../standIns/createStandIns';
-import type { SampleSeeder } from './sampleSeeder';
-
-const HOUR_MS = 3_600_000;
 
 interface SampleConversation {
   /** Defaults to `chat`. */
@@ -84,10 +82,10 @@ const SAMPLES: SampleConversation[] = [
   },
 ];
 
-async function seedConversations(services: StandIns): Promise<void> {
+export async function seedConversations(services: StandIns): Promise<void> {
   for (const { task = 'chat', title, ageHours, turns } of SAMPLES) {
     const repository = createConversationRepository(services, task);
-    const timeMs = services.clock.getTime() - ageHours * HOUR_MS;
+    const timeMs = services.clock.getTime() - ageHours * millisecondsInHour;
     const id = createId(timeMs);
     const createdAt = new Date(timeMs).toISOString();
     const imageUri =
@@ -132,5 +130,3 @@ async function seedConversations(services: StandIns): Promise<void> {
     }
   }
 }
-
-export const CONVERSATION_SAMPLES: SampleSeeder[] = [seedConversations];

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import {
   allocateRunNumber,
   createPromptRunRecords,
@@ -10,9 +11,7 @@ import type { PromptRun } from '../../src/types/promptRun';
 import type { AppServices } from '../../src/types/services';
 import { createId } from '../../src/utils/id';
 import { REWRITTEN_TEXTS, SUMMARY_TEXTS } from '../replies/promptLab';
-import type { SampleSeeder } from './sampleSeeder';
 
-const HOUR_MS = 3_600_000;
 const PARAMS = { temperature: 0, topK: 40, topP: 0.95, maxTokens: 512 };
 
 export function savePromptRun(
@@ -71,13 +70,12 @@ const SAMPLE_RUNS: Partial<PromptRun>[] = [
   },
 ];
 
-export const PROMPT_LAB_SAMPLES: SampleSeeder[] = [
-  services =>
-    SAMPLE_RUNS.forEach((changes, index) =>
-      savePromptRun(
-        services,
-        changes,
-        (SAMPLE_RUNS.length - index) * 9 * HOUR_MS,
-      ),
+export function seedPromptRuns(services: AppServices): void {
+  SAMPLE_RUNS.forEach((changes, index) =>
+    savePromptRun(
+      services,
+      changes,
+      (SAMPLE_RUNS.length - index) * 9 * millisecondsInHour,
     ),
-];
+  );
+}

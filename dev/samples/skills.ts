@@ -8,7 +8,6 @@ import { validateManifest } from '../../src/services/skills/validateManifest';
 import type { AppServices } from '../../src/types/services';
 import type { Skill } from '../../src/types/skill';
 import { createId } from '../../src/utils/id';
-import type { SampleSeeder } from './sampleSeeder';
 
 /** Stores a skill as "Load from URL" would. Call it before the app starts. */
 export function seedSkill(
@@ -30,16 +29,14 @@ export function seedSkill(
   return skill;
 }
 
-export const SKILL_SAMPLES: SampleSeeder[] = [
-  services => {
-    seedSkill(services, weather, {
-      url: 'https://skills.example/weather.json',
-    });
-    seedSkill(services, recipeCard, {
-      url: 'https://skills.example/recipe-card.json',
-    });
-    seedSkill(services, nightWalk, {
-      url: 'https://skills.example/night-walk.json',
-    });
-  },
-];
+export function seedSkills(services: AppServices): void {
+  seedSkill(services, weather, {
+    url: 'https://skills.example/weather.json',
+  });
+  seedSkill(services, recipeCard, {
+    url: 'https://skills.example/recipe-card.json',
+  });
+  seedSkill(services, nightWalk, {
+    url: 'https://skills.example/night-walk.json',
+  });
+}

@@ -3,6 +3,8 @@ import type { KeyValueStorage } from '../../src/types/platform';
 export interface MemoryStorage extends KeyValueStorage {
   /** While true, `setString` throws, as on a full disk. */
   isWriteFailing: boolean;
+  /** A copy, in the form that `createMemoryStorage` takes. */
+  getEntries(): Record<string, string>;
 }
 
 export function createMemoryStorage(
@@ -11,6 +13,7 @@ export function createMemoryStorage(
   const entries = new Map(Object.entries(initialEntries));
   const storage: MemoryStorage = {
     isWriteFailing: false,
+    getEntries: () => Object.fromEntries(entries),
     getString: key => entries.get(key),
     setString(key, value) {
       if (storage.isWriteFailing) {

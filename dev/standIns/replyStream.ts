@@ -37,7 +37,7 @@ export function createReplyStream(
   let outputTokenCount = 0;
   let isEnded = false;
 
-  function end(
+  function endStream(
     finishReason: GenerationResult['finishReason'],
     toolCall?: ToolCall,
   ): void {
@@ -53,7 +53,7 @@ export function createReplyStream(
     });
   }
 
-  subscribeToAbort(stopSignal, () => end('stopped'));
+  subscribeToAbort(stopSignal, () => endStream('stopped'));
   return {
     result: completion.promise,
     isEnded: () => isEnded,
@@ -65,12 +65,12 @@ export function createReplyStream(
       outputTokenCount += 1;
       onOutput({ ...output });
       if (outputTokenCount >= request.params.maxTokens) {
-        end('maxTokens');
+        endStream('maxTokens');
       } else if (promptTokenCount + outputTokenCount >= contextLength) {
-        end('contextFull');
+        endStream('contextFull');
       }
     },
-    finish: toolCall => end('complete', toolCall),
+    finish: toolCall => endStream('complete', toolCall),
     fail(error) {
       isEnded = true;
       completion.reject(error);

@@ -68,7 +68,7 @@ export function createScriptedEngine(
   scripts: ReplyScript[] = [],
 ): ScriptedEngine {
   const replies: (ScriptedReply | Deferred<ReplyStream>)[] = [];
-  const holds: { method: EngineMethod; gate: Deferred }[] = [];
+  const holds: { method: EngineMethod; heldCall: Deferred }[] = [];
   let runningCall: { method: EngineMethod; stop: AbortController } | null =
     null;
   let hasProjector = false;
@@ -110,9 +110,10 @@ export function createScriptedEngine(
     engine.calls.push(method);
     try {
       const holdIndex = holds.findIndex(hold => hold.method === method);
-      for (const { gate } of holdIndex < 0 ? [] : holds.splice(holdIndex, 1)) {
-        subscribeToAbort(stop.signal, () => gate.resolve());
-        await gate.promise;
+      if (holdIndex >= 0) {
+        const { heldCall } = holds.splice(holdIndex, 1)[0]!;
+        subscribeToAbort(stop.signal, () => heldCall.resolve());
+        await heldCall.promise;
       }
       return await run(stop.signal);
     } finally {
@@ -172,9 +173,9 @@ export function createScriptedEngine(
       };
     },
     holdNext(method) {
-      const gate = createDeferred();
-      holds.push({ method, gate });
-      return gate;
+      const heldCall = createDeferred();
+      holds.push({ method, heldCall });
+      return heldCall;
     },
     failNext: (method, error = new Error(`Scripted ${method} failure`)) =>
       engine.holdNext(method).reject(error),

@@ -40,10 +40,7 @@ function createFileStorage(path: string): MemoryStorage {
     existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : {},
   );
   function saveEntries(): void {
-    const entries = storage
-      .getAllKeys()
-      .map(key => [key, storage.getString(key)]);
-    writeFileSync(path, JSON.stringify(Object.fromEntries(entries)));
+    writeFileSync(path, JSON.stringify(storage.getEntries()));
   }
   return {
     ...storage,

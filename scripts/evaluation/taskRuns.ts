@@ -21,7 +21,7 @@ function formatAnswer(prompt: string, answer: string): string[] {
 }
 
 function formatScore(results: CaseResult[]): string[] {
-  const mistakes = results.filter(result => !result.isCorrect);
+  const incorrectResults = results.filter(result => !result.isCorrect);
   const formatCalls = (calls: unknown[]): string =>
     inspect(calls, {
       depth: null,
@@ -30,8 +30,8 @@ function formatScore(results: CaseResult[]): string[] {
       maxStringLength: 80,
     });
   return [
-    `${results.length - mistakes.length} of ${results.length} commands correct`,
-    ...mistakes.flatMap(({ command, expectedCalls, actualCalls }) => [
+    `${results.length - incorrectResults.length} of ${results.length} commands correct`,
+    ...incorrectResults.flatMap(({ command, expectedCalls, actualCalls }) => [
       `> ${command}`,
       `  expected ${formatCalls(expectedCalls)}`,
       `  actual   ${formatCalls(actualCalls)}`,

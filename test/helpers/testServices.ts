@@ -18,11 +18,8 @@ export function createRelaunchServices({
   clock,
   hosts,
 }: StandIns): StandIns {
-  const entries = storage
-    .getAllKeys()
-    .map(key => [key, storage.getString(key)]);
   return createStandIns({
-    storage: createMemoryStorage(Object.fromEntries(entries)),
+    storage: createMemoryStorage(storage.getEntries()),
     fileSystem: fileSystem.clone(),
     config,
     clock,

@@ -1,3 +1,0 @@
-import type { SampleSeeder } from './sampleSeeder';
-
-export const MODEL_SAMPLES: SampleSeeder[] = [];
