@@ -6,7 +6,7 @@ import { waitForTimeout } from '../utils/abort';
 import { AppError } from '../utils/appError';
 import { parseJson } from '../utils/json';
 import { truncateText } from '../utils/text';
-import { encodeUrlComponent } from '../utils/urlComponent';
+import { encodeUrlComponent } from '../utils/url';
 import { createHttpError } from './httpError';
 
 export const WIKIPEDIA_HOST = 'en.wikipedia.org';

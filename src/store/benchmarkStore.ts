@@ -161,7 +161,7 @@ export function createBenchmarkStore(
       }
     }
 
-    async function optimize(job: MeasurementJob): Promise<void> {
+    async function runOptimization(job: MeasurementJob): Promise<void> {
       const { model, signal } = job;
       const requested = getRequestedSettings(model, settings.getState());
       const current = {
@@ -244,7 +244,7 @@ export function createBenchmarkStore(
           model,
           TRIAL_REQUEST,
           { kind: 'optimization', trials: [], choices: [] },
-          optimize,
+          runOptimization,
         ),
       resetOptimization(modelId) {
         reportFailure(notices, () => {

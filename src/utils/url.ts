@@ -1,5 +1,6 @@
 import { URL } from 'whatwg-url-minimum';
 import { AppError } from './appError';
+import { replaceLoneSurrogates } from './text';
 
 export type ParsedUrl = URL;
 
@@ -33,4 +34,9 @@ export function parseHttpsUrl(text: string, baseUrl?: string): ParsedUrl {
     );
   }
   return url;
+}
+
+/** Like encodeURIComponent, but never throws. */
+export function encodeUrlComponent(text: string): string {
+  return encodeURIComponent(replaceLoneSurrogates(text));
 }

@@ -17,7 +17,7 @@ const weights = getTestModelPath('random');
 const projector = getTestModelPath('projector');
 
 /** Sends `text`, and returns the stored answer with the engine request and what was evaluated for it. */
-async function send(
+async function sendQuestion(
   runtime: EngineRuntime,
   text: string,
   store = runtime.stores.chatConversation,
@@ -71,9 +71,9 @@ async function reopenAfterRestart(
 describe('the prompt cache in memory', () => {
   test('a follow-up evaluates only its new tokens', async () => {
     const runtime = await startEngineRuntime({ weights });
-    await send(runtime, LONG_QUESTION);
+    await sendQuestion(runtime, LONG_QUESTION);
 
-    const turn = await send(runtime, 'Why?');
+    const turn = await sendQuestion(runtime, 'Why?');
 
     expect(turn.evaluatedTokenCount).toBeLessThanOrEqual(FOLLOW_UP_TOKEN_COUNT);
     await expectColdAnswer(turn);
@@ -82,9 +82,9 @@ describe('the prompt cache in memory', () => {
   test('a follow-up with MTP reuses it', async () => {
     const drafter = getTestModelPath('drafter');
     const runtime = await startEngineRuntime({ weights, drafter });
-    await send(runtime, LONG_QUESTION);
+    await sendQuestion(runtime, LONG_QUESTION);
 
-    const turn = await send(runtime, 'Why?');
+    const turn = await sendQuestion(runtime, 'Why?');
 
     const { draft_tokens, tokens_predicted } =
       completionLog.getLastGeneration().result;
@@ -107,17 +107,17 @@ describe('the prompt cache in memory', () => {
     await chat.getState().sendMessage(LONG_QUESTION);
     expect(chat.getState().messages.at(-1).status).toBe('stopped');
 
-    await expectColdAnswer(await send(runtime, 'Why?'));
+    await expectColdAnswer(await sendQuestion(runtime, 'Why?'));
   });
 });
 
 describe('the cache file', () => {
   test('is reused after a restart', async () => {
     const firstRuntime = await startEngineRuntime({ weights });
-    await send(firstRuntime, LONG_QUESTION);
+    await sendQuestion(firstRuntime, LONG_QUESTION);
     const runtime = await reopenAfterRestart(firstRuntime);
 
-    const turn = await send(runtime, 'Why?');
+    const turn = await sendQuestion(runtime, 'Why?');
 
     expect(turn.evaluatedTokenCount).toBeLessThanOrEqual(FOLLOW_UP_TOKEN_COUNT);
     await expectColdAnswer(turn);
@@ -125,7 +125,7 @@ describe('the cache file', () => {
 
   test('only costs time when it is truncated', async () => {
     const firstRuntime = await startEngineRuntime({ weights });
-    await send(firstRuntime, LONG_QUESTION);
+    await sendQuestion(firstRuntime, LONG_QUESTION);
     const runtime = await reopenAfterRestart(firstRuntime);
     const { id } = runtime.stores.chatConversation.getState().conversation;
     truncateSync(
@@ -133,7 +133,7 @@ describe('the cache file', () => {
       99_999,
     );
 
-    const turn = await send(runtime, 'Why?');
+    const turn = await sendQuestion(runtime, 'Why?');
 
     expect(turn.evaluatedTokenCount).toBeGreaterThan(LONG_QUESTION.length);
     await expectColdAnswer(turn);
@@ -148,7 +148,7 @@ describe('idle prefill', () => {
       .updateSettings({ systemPrompt: LONG_QUESTION });
     await waitForPrefillAfter(() => showScreen(runtime));
 
-    const turn = await send(runtime, 'Why?');
+    const turn = await sendQuestion(runtime, 'Why?');
 
     expect(turn.evaluatedTokenCount).toBe(NEW_TOKEN_COUNT);
     await expectColdAnswer(turn);
@@ -164,9 +164,9 @@ describe('idle prefill', () => {
       .getState()
       .updateSettings({ isThinkingEnabled: true });
     showScreen(runtime);
-    await waitForPrefillAfter(() => send(runtime, 'What is 2 + 2?'));
+    await waitForPrefillAfter(() => sendQuestion(runtime, 'What is 2 + 2?'));
 
-    const turn = await send(runtime, 'Why?');
+    const turn = await sendQuestion(runtime, 'Why?');
 
     expect(turn.evaluatedTokenCount).toBe(NEW_TOKEN_COUNT);
   });
@@ -180,7 +180,7 @@ describe('idle prefill', () => {
     showScreen(runtime);
     await waitUntil(() => prefill.mock.calls.length > 0);
 
-    await expectColdAnswer(await send(runtime, 'Why?'));
+    await expectColdAnswer(await sendQuestion(runtime, 'Why?'));
   });
 });
 
@@ -200,7 +200,11 @@ describe('a photo', () => {
   test('is evaluated when it is picked', async () => {
     const runtime = await startWithPhoto();
 
-    const turn = await send(runtime, 'Why?', runtime.stores.imageConversation);
+    const turn = await sendQuestion(
+      runtime,
+      'Why?',
+      runtime.stores.imageConversation,
+    );
 
     expect(turn.evaluatedTokenCount).toBe(NEW_TOKEN_COUNT);
     await expectColdAnswer(turn);
@@ -208,10 +212,18 @@ describe('a photo', () => {
 
   test('is not evaluated again after a restart', async () => {
     const firstRuntime = await startWithPhoto();
-    await send(firstRuntime, 'What?', firstRuntime.stores.imageConversation);
+    await sendQuestion(
+      firstRuntime,
+      'What?',
+      firstRuntime.stores.imageConversation,
+    );
     const runtime = await reopenAfterRestart(firstRuntime, 'imageConversation');
 
-    const turn = await send(runtime, 'Why?', runtime.stores.imageConversation);
+    const turn = await sendQuestion(
+      runtime,
+      'Why?',
+      runtime.stores.imageConversation,
+    );
 
     expect(turn.evaluatedTokenCount).toBeLessThanOrEqual(FOLLOW_UP_TOKEN_COUNT);
     await expectColdAnswer(turn);
@@ -231,7 +243,8 @@ describe('at the context limit', () => {
     }
     const turns = [];
     while (turns.length < TURN_COUNT) {
-      const addTurn = async () => turns.push(await send(runtime, 'Why?'));
+      const addTurn = async () =>
+        turns.push(await sendQuestion(runtime, 'Why?'));
       await (hasIdleTime ? waitForPrefillAfter(addTurn) : addTurn());
     }
     return turns.slice(1);

@@ -12,7 +12,7 @@ import { getTestModelPath } from './models/testModels';
 
 const weightsPath = getTestModelPath('random');
 
-function load(options = {}, onProgress = (_fraction: number) => {}) {
+function loadModel(options = {}, onProgress = (_fraction: number) => {}) {
   const loadOptions = createLoadOptions(weightsPath, options);
   return createTestEngine().load(loadOptions, onProgress);
 }
@@ -36,7 +36,7 @@ test('rejects the header of a file that is not GGUF', async () => {
 test('reports progress that rises from 0 to 1, also with a drafter', async () => {
   const fractions: number[] = [];
 
-  await load({ drafterPath: getTestModelPath('drafter') }, fraction =>
+  await loadModel({ drafterPath: getTestModelPath('drafter') }, fraction =>
     fractions.push(fraction),
   );
 
@@ -45,20 +45,24 @@ test('reports progress that rises from 0 to 1, also with a drafter', async () =>
 });
 
 test('enables MTP when there is a drafter', async () => {
-  expect(await load({ drafterPath: getTestModelPath('drafter') })).toEqual({
-    backend: 'cpu',
-    isMtpEnabled: true,
-  });
+  expect(await loadModel({ drafterPath: getTestModelPath('drafter') })).toEqual(
+    {
+      backend: 'cpu',
+      isMtpEnabled: true,
+    },
+  );
 });
 
 test('loads without MTP when the drafter is damaged', async () => {
-  const { isMtpEnabled } = await load({ drafterPath: writeTemporaryFile('x') });
+  const { isMtpEnabled } = await loadModel({
+    drafterPath: writeTemporaryFile('x'),
+  });
 
   expect(isMtpEnabled).toBe(false);
 });
 
 test('reports the CPU when the device has no GPU', async () => {
-  expect((await load({ backend: 'gpu' })).backend).toBe('cpu');
+  expect((await loadModel({ backend: 'gpu' })).backend).toBe('cpu');
 });
 
 test('releases a GPU context that cannot decode, and retries on the CPU', async () => {
@@ -67,14 +71,16 @@ test('releases a GPU context that cannot decode, and retries on the CPU', async 
     .mockRejectedValueOnce(new Error('Command buffer failed'));
   const release = jest.spyOn(LlamaContext.prototype, 'release');
 
-  expect((await load({ backend: 'gpu' })).backend).toBe('cpu');
+  expect((await loadModel({ backend: 'gpu' })).backend).toBe('cpu');
   expect(release).toHaveBeenCalledTimes(1);
 });
 
 test('rejects truncated weights', async () => {
   const path = writeTemporaryFile(readFileSync(weightsPath).subarray(0, -9999));
 
-  await expect(load({ weightsPath: path })).rejects.toThrow('Failed to load');
+  await expect(loadModel({ weightsPath: path })).rejects.toThrow(
+    'Failed to load',
+  );
 });
 
 test('loads weights that are padded with zeros', async () => {

@@ -5,7 +5,7 @@ import { flushPromises, type TestRuntime } from './testRuntime';
 import type { TestServices } from './testServices';
 
 /** Longer than a stall timeout and all retries together. */
-const SETTLE_MS = 10 * 60_000;
+const RETRY_WINDOW_MS = 10 * 60_000;
 
 export function getModel({ stores }: TestRuntime, modelId: string) {
   return stores.models.getState().models.find(model => model.id === modelId)!;
@@ -13,11 +13,6 @@ export function getModel({ stores }: TestRuntime, modelId: string) {
 
 export function getGeneratedModel(modelId: string) {
   return GENERATED_MODELS.find(({ entry }) => entry.id === modelId)!;
-}
-
-export function getNoticeError({ stores }: TestRuntime) {
-  const { notice } = stores.notices.getState();
-  return notice?.kind === 'error' ? notice.error : undefined;
 }
 
 /** Starts a download and runs it as far as it gets without a timer. */
@@ -34,7 +29,7 @@ export async function startDownload(
 
 /** Needs fake timers. */
 export async function waitForRetries() {
-  await jest.advanceTimersByTimeAsync(SETTLE_MS);
+  await jest.advanceTimersByTimeAsync(RETRY_WINDOW_MS);
   await flushPromises();
 }
 

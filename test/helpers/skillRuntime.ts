@@ -1,6 +1,13 @@
-import type { HostResponse } from '../../dev/hosts/hostHandler';
+import {
+  createJsonResponse,
+  type HostResponse,
+} from '../../dev/hosts/hostHandler';
 import { seedSkill } from '../../dev/samples/skills';
-import { flushPromises, startRuntimeWithModel } from './testRuntime';
+import {
+  flushPromises,
+  startRuntime,
+  startRuntimeWithModel,
+} from './testRuntime';
 import { createTestServices, type TestServices } from './testServices';
 
 export function serveUrl(
@@ -40,5 +47,34 @@ export async function startSkillRuntime(...manifests: object[]) {
       void getConversation().sendMessage('Question');
       await flushPromises();
     },
+  };
+}
+
+export const SKILL_URL = 'https://skills.example/recipe.json';
+
+/** A runtime without a model, with shortcuts for "Load from URL". */
+export function startSkillLoading() {
+  const runtime = startRuntime();
+  const getSkills = runtime.stores.skills.getState;
+  const previewLink = (link, redirectHosts = []) =>
+    getSkills().previewSkill(link, {
+      redirectHosts,
+      signal: new AbortController().signal,
+    });
+  function previewManifest(manifest, url = SKILL_URL) {
+    serveUrl(runtime.services, url, createJsonResponse(manifest));
+    return previewLink(url);
+  }
+  async function installManifest(manifest, changes = {}) {
+    const { skill } = await previewManifest(manifest);
+    getSkills().installSkill({ skill: { ...skill, ...changes } });
+    return skill;
+  }
+  return {
+    ...runtime,
+    getSkills,
+    previewLink,
+    previewManifest,
+    installManifest,
   };
 }

@@ -60,6 +60,12 @@ export async function startRuntimeWithModel({
   return { ...runtime, model };
 }
 
+/** The error of the latest notice, if it is one. */
+export function getNoticeError({ stores }: Pick<AppRuntime, 'stores'>) {
+  const { notice } = stores.notices.getState();
+  return notice?.kind === 'error' ? notice.error : undefined;
+}
+
 /** Lets all pending promise callbacks run. Works with real and with fake timers. */
 export function flushPromises(): Promise<void> {
   return new Promise(resolve =>

@@ -1,5 +1,5 @@
 import type { DeviceInformation } from '../../types/platform';
-import { encodeUrlComponent } from '../../utils/urlComponent';
+import { encodeUrlComponent } from '../../utils/url';
 
 export function createMapUrl(
   query: string,

@@ -47,7 +47,7 @@ export async function recordAudio(
     }
   }
 
-  function interrupt(): void {
+  function handleInterruption(): void {
     wasInterrupted ||= !end.signal.aborted;
     end.abort();
   }
@@ -56,13 +56,13 @@ export async function recordAudio(
     subscribeToAbort(stopSignal, () => end.abort()),
     // Both platforms silence the microphone of an app in the background.
     lifecycle.subscribeToForeground(
-      isForeground => !isForeground && interrupt(),
+      isForeground => !isForeground && handleInterruption(),
     ),
   ];
   try {
     await recorder.start({
       onSamples: appendSamples,
-      onInterruption: interrupt,
+      onInterruption: handleInterruption,
     });
     await new Promise<void>(resolve => subscribeToAbort(end.signal, resolve));
     // The samples are worth keeping even when the recorder cannot stop cleanly.

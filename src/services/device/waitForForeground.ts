@@ -10,14 +10,14 @@ export function waitForForeground(
     return Promise.resolve();
   }
   return new Promise(resolve => {
-    function finish(): void {
+    function stopWaiting(): void {
       unsubscribeFromForeground();
       unsubscribeFromAbort();
       resolve();
     }
     const unsubscribeFromForeground = lifecycle.subscribeToForeground(
-      isForeground => isForeground && finish(),
+      isForeground => isForeground && stopWaiting(),
     );
-    const unsubscribeFromAbort = subscribeToAbort(signal, finish);
+    const unsubscribeFromAbort = subscribeToAbort(signal, stopWaiting);
   });
 }

@@ -38,7 +38,7 @@ export function createDownloadManager(
   const operations = createCallQueue();
 
   /** Files left by a failed download or an unreadable record are reused, but verified again: the catalog may have changed. */
-  async function prepareLeftoverFiles(model: Model): Promise<void> {
+  async function prepareExistingFiles(model: Model): Promise<void> {
     const previousChecksum = records.get(model.id)?.checksum ?? model.checksum;
     if (previousChecksum !== model.checksum) {
       await removeModelFiles(fileSystem, model.id);
@@ -70,7 +70,7 @@ export function createDownloadManager(
       ? { ...requestedModel, addedAt: getTimestamp(clock) }
       : record;
     if (isRestart) {
-      await prepareLeftoverFiles(model);
+      await prepareExistingFiles(model);
     }
 
     const storedBytes = await measureStoredBytes(fileSystem, model);

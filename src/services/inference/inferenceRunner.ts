@@ -75,7 +75,7 @@ export function createInferenceRunner({
   }
 
   /** Runs an engine call that `signal` stops. Resolves with null when it is aborted already, or fails while it stops. */
-  async function evaluate<Result>(
+  async function runStoppableCall<Result>(
     { session }: LoadedContext,
     signal: AbortSignal,
     call: () => Promise<Result>,
@@ -140,7 +140,7 @@ export function createInferenceRunner({
         if (options.isCacheCleared) {
           await engine.clearCache();
         }
-        const engineResult = await evaluate(context, signal, () =>
+        const engineResult = await runStoppableCall(context, signal, () =>
           engine.generate(limitedRequest, stream.push),
         );
         if (engineResult !== null && engineResult.outputTokenCount > 0) {
@@ -178,7 +178,9 @@ export function createInferenceRunner({
       return enqueueJob(
         async (context, signal) => {
           await context.selectCache(undefined);
-          return evaluate(context, signal, () => engine.benchmark(request));
+          return runStoppableCall(context, signal, () =>
+            engine.benchmark(request),
+          );
         },
         { signal: options.signal },
       ).finally(keepAwake.acquire());
@@ -205,7 +207,7 @@ export function createInferenceRunner({
           await context.saveChangedCache();
           await context.selectCache(cacheId);
         }
-        await evaluate(context, signal, () => engine.prefill(prompt));
+        await runStoppableCall(context, signal, () => engine.prefill(prompt));
         if (!signal.aborted && !context.hasCacheFile()) {
           context.markCacheChanged();
         }

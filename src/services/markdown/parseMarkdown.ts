@@ -29,28 +29,28 @@ const INITIAL_CHECKPOINT: Checkpoint = {
 /** A line that may yet become a list item, a heading, a fence, a rule or a table row. */
 const UNFINISHED_MARKER = /^\s*([-+*_#`~=|]{1,2}|#{3,6})\s*$/;
 
-function scanPiece(
+function scanSegment(
   state: ScannerState,
-  piece: string,
+  segment: string,
   isInsideLine: boolean,
 ): ScannerState {
   return (isInsideLine ? scanLineRemainder : scanLine)(
     state,
-    piece.replace(/[\r\n]/g, ''),
+    segment.replace(/[\r\n]/g, ''),
   );
 }
 
 /** The next line, or the next CHUNK_LENGTH characters of a longer one. Null while it is incomplete. */
-function readPiece(text: string, offset: number): string | null {
-  const piece = text.slice(offset, offset + CHUNK_LENGTH);
-  const lineEnd = piece.indexOf('\n');
+function readSegment(text: string, offset: number): string | null {
+  const segment = text.slice(offset, offset + CHUNK_LENGTH);
+  const lineEnd = segment.indexOf('\n');
   if (lineEnd >= 0) {
-    return piece.slice(0, lineEnd + 1);
+    return segment.slice(0, lineEnd + 1);
   }
-  // A piece never ends inside a surrogate pair.
-  return piece.length < CHUNK_LENGTH
+  // A segment never ends inside a surrogate pair.
+  return segment.length < CHUNK_LENGTH
     ? null
-    : piece.replace(/[\ud800-\udbff]$/, '');
+    : segment.replace(/[\ud800-\udbff]$/, '');
 }
 
 function updateLastBlock(
@@ -75,17 +75,17 @@ function advanceCheckpoint(start: Checkpoint, text: string): Checkpoint {
   let { isInsideLine } = start;
   let offset = start.source.length;
   for (
-    let piece = readPiece(text, offset);
-    piece !== null;
-    piece = readPiece(text, offset)
+    let segment = readSegment(text, offset);
+    segment !== null;
+    segment = readSegment(text, offset)
   ) {
-    state = scanPiece(state, piece, isInsideLine);
+    state = scanSegment(state, segment, isInsideLine);
     state = {
       ...state,
       blocks: updateLastBlock(state.blocks, splitParagraphChunk),
     };
-    isInsideLine = !piece.endsWith('\n');
-    offset += piece.length;
+    isInsideLine = !segment.endsWith('\n');
+    offset += segment.length;
   }
   return { ...state, isInsideLine, source: text.slice(0, offset) };
 }
@@ -112,7 +112,7 @@ export function parseMarkdown(
     UNFINISHED_MARKER.test(pendingText);
   const { blocks } = isWithheld
     ? checkpoint
-    : scanPiece(checkpoint, pendingText, checkpoint.isInsideLine);
+    : scanSegment(checkpoint, pendingText, checkpoint.isInsideLine);
   return {
     blocks: isStreaming ? updateLastBlock(blocks, closeLastSpan) : blocks,
     checkpoint,

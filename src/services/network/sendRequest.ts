@@ -39,13 +39,13 @@ export async function sendRequest(
   let hasFailed = true;
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function abort(cause: AppError): void {
+  function abortWithCause(cause: AppError): void {
     abortCause ??= cause;
     controller.abort();
   }
 
   function abortWithTimeout(): void {
-    abort(
+    abortWithCause(
       new AppError(
         'requestTimeout',
         `Timeout for host=${host} after receivedBytes=${receivedBytes}`,
@@ -71,10 +71,10 @@ export async function sendRequest(
   restartStallTimer();
   const subscriptions = [
     subscribeToAbort(request.signal, () =>
-      abort(new AppError('cancelled', 'The request was aborted')),
+      abortWithCause(new AppError('cancelled', 'The request was aborted')),
     ),
     network.subscribe(
-      status => !status.isOnline && abort(createOfflineError()),
+      status => !status.isOnline && abortWithCause(createOfflineError()),
     ),
     lifecycle.subscribeToForeground(restartStallTimer),
   ];
@@ -92,7 +92,7 @@ export async function sendRequest(
         receivedBytes = byteCount;
         restartStallTimer();
         if (byteCount > maxBytes + ERROR_PAGE_ALLOWANCE_BYTES) {
-          abort(createTooLargeError(maxBytes));
+          abortWithCause(createTooLargeError(maxBytes));
         } else {
           request.onProgress?.(Math.min(byteCount, maxBytes));
         }

@@ -50,7 +50,7 @@ function flagUnsharedWords(words: string[], otherWords: string[]): boolean[] {
 
 function joinSegments(words: string[], flags: boolean[]): OutputSegment[] {
   const segments: OutputSegment[] = [];
-  function append(text: string, isDifferent: boolean): void {
+  function appendText(text: string, isDifferent: boolean): void {
     const lastSegment = segments.at(-1);
     if (lastSegment?.isDifferent === isDifferent) {
       lastSegment.text += text;
@@ -61,8 +61,8 @@ function joinSegments(words: string[], flags: boolean[]): OutputSegment[] {
   words.forEach((wordWithSpace, index) => {
     const word = wordWithSpace.trimEnd();
     const space = wordWithSpace.slice(word.length);
-    append(word, flags[index] === true);
-    append(
+    appendText(word, flags[index] === true);
+    appendText(
       space,
       flags[index] === true &&
         flags[index + 1] === true &&

@@ -5,8 +5,7 @@ import type {
   ToolArguments,
 } from '../../types/skill';
 import { AppError } from '../../utils/appError';
-import { parseUrl } from '../../utils/url';
-import { encodeUrlComponent } from '../../utils/urlComponent';
+import { encodeUrlComponent, parseUrl } from '../../utils/url';
 import {
   fillJsonTemplate,
   fillTextTemplate,

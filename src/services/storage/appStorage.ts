@@ -19,7 +19,7 @@ export function openAppStorage(
     storage.setString(SCHEMA_VERSION_KEY, String(SCHEMA_VERSION));
   }
 
-  function write(change: () => void): void {
+  function applyChange(change: () => void): void {
     try {
       if (!closeSignal.aborted) {
         change();
@@ -32,9 +32,9 @@ export function openAppStorage(
   return {
     getString: key => storage.getString(key),
     getAllKeys: () => storage.getAllKeys(),
-    setString: (key, value) => write(() => storage.setString(key, value)),
-    remove: key => write(() => storage.remove(key)),
-    clear: () => write(() => storage.clear()),
+    setString: (key, value) => applyChange(() => storage.setString(key, value)),
+    remove: key => applyChange(() => storage.remove(key)),
+    clear: () => applyChange(() => storage.clear()),
   };
 }
 

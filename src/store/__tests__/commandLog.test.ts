@@ -1,6 +1,7 @@
 import { renderCalls } from '../../../test/helpers/commandReplies';
 import {
   flushPromises,
+  getNoticeError,
   startRuntimeWithModel,
 } from '../../../test/helpers/testRuntime';
 import { MAX_COMMAND_LENGTH } from '../commandLog';
@@ -106,7 +107,7 @@ test('refuses an overlong command and keeps it in the draft', async () => {
 
   await stores.actions.getState().sendCommand(command);
 
-  expect(stores.notices.getState().notice.error.code).toBe('commandTooLong');
+  expect(getNoticeError({ stores }).code).toBe('commandTooLong');
   expect(stores.actions.getState()).toMatchObject({
     draft: command,
     entries: [],

@@ -9,7 +9,7 @@ function getOverrides({ stores, model }) {
   return stores.settings.getState().engineOverridesByModel[model.id];
 }
 
-async function optimize({ stores, model }) {
+async function optimizeModel({ stores, model }) {
   await stores.benchmark.getState().optimizeModel(model);
   return stores.benchmark.getState().optimization?.report;
 }
@@ -35,7 +35,7 @@ function corruptGpuOutput(engine) {
 test('saves the fastest choice and loads the model with it', async () => {
   const runtime = await startRuntimeWithModel();
 
-  const report = await optimize(runtime);
+  const report = await optimizeModel(runtime);
 
   expect(report).toMatchObject({
     before: { backend: 'cpu', threadCount: 4 },
@@ -49,7 +49,7 @@ test('tries no more threads than the phone has processors', async () => {
   const runtime = await startRuntimeWithModel();
   runtime.services.device.processorCount = 6;
 
-  const { trials } = await optimize(runtime);
+  const { trials } = await optimizeModel(runtime);
 
   expect(trials.map(trial => `${trial.backend} ${trial.threadCount}`)).toEqual([
     'cpu 4',
@@ -63,7 +63,7 @@ test('rejects a faster GPU whose output departs from that of the CPU', async () 
   const runtime = await startRuntimeWithModel();
   corruptGpuOutput(runtime.engine);
 
-  const report = await optimize(runtime);
+  const report = await optimizeModel(runtime);
 
   expect(report.trials.at(-1)).toMatchObject({
     backend: 'gpu',
@@ -77,7 +77,7 @@ test('moves a model off the GPU that it was using when the output is wrong', asy
   runtime.stores.settings.getState().updateSettings({ backend: 'gpu' });
   corruptGpuOutput(runtime.engine);
 
-  expect(await optimize(runtime)).toMatchObject({
+  expect(await optimizeModel(runtime)).toMatchObject({
     before: { status: 'wrongOutput' },
     after: { backend: 'cpu', threadCount: 4 },
   });
@@ -90,7 +90,9 @@ test('reports a GPU load that fell back to the CPU as unavailable', async () => 
     backend: 'cpu',
   }));
 
-  expect((await optimize(runtime)).trials.at(-1).status).toBe('unavailable');
+  expect((await optimizeModel(runtime)).trials.at(-1).status).toBe(
+    'unavailable',
+  );
 });
 
 test('skips a choice that fails to load', async () => {
@@ -99,7 +101,7 @@ test('skips a choice that fails to load', async () => {
     Promise.reject(new Error('Out of memory')),
   );
 
-  const report = await optimize(runtime);
+  const report = await optimizeModel(runtime);
 
   expect(report.trials.at(-1).status).toBe('failed');
   expect(report.after.backend).toBe('cpu');
@@ -118,7 +120,7 @@ test('keeps the current settings when the gain is within the noise', async () =>
     ),
   );
 
-  const report = await optimize(runtime);
+  const report = await optimizeModel(runtime);
 
   expect(report.after).toBe(report.before);
 });
@@ -129,7 +131,7 @@ test('keeps a context length override through an optimization and its reset', as
     .getState()
     .setEngineOverrides(runtime.model.id, { contextLength: 2048 });
 
-  await optimize(runtime);
+  await optimizeModel(runtime);
   const optimizedOverrides = getOverrides(runtime);
   runtime.stores.benchmark.getState().resetOptimization(runtime.model.id);
 
@@ -144,7 +146,7 @@ test('keeps a context length override through an optimization and its reset', as
 test('a cancel saves nothing and leaves no trial settings loaded', async () => {
   const runtime = await startRuntimeWithModel();
   runtime.engine.holdNext('benchmark');
-  const completion = optimize(runtime);
+  const completion = optimizeModel(runtime);
   await flushPromises();
 
   runtime.stores.benchmark.getState().cancelMeasurement();

@@ -1,6 +1,7 @@
 import { savePromptRun } from '../../../dev/samples/promptLab';
 import {
   flushPromises,
+  getNoticeError,
   startRuntime,
   startRuntimeWithModel,
 } from '../../../test/helpers/testRuntime';
@@ -158,9 +159,7 @@ test('keeps the output on screen when it cannot be saved', async () => {
   await completion;
 
   expect(getLab(runtime).runs[0].output).toBe('Fern');
-  expect(runtime.stores.notices.getState().notice.error.code).toBe(
-    'saveFailed',
-  );
+  expect(getNoticeError(runtime).code).toBe('saveFailed');
 });
 
 test('reads saved runs one page at a time, newest first', () => {

@@ -7,7 +7,7 @@ import type { Model } from '../../types/model';
 import { subscribeToAbort } from '../../utils/abort';
 import type { StoreContext } from '../storeContext';
 import type { DownloadSlice, ModelState } from './modelState';
-import { createTransferPresence } from './transferPresence';
+import { createTransferKeepAlive } from './transferKeepAlive';
 
 export function createDownloadSlice(
   context: StoreContext,
@@ -23,7 +23,7 @@ export function createDownloadSlice(
     disposeSignal,
   } = context;
   const { showError, showNotice } = context.notices.getState();
-  const updatePresence = createTransferPresence(context);
+  const updateKeepAlive = createTransferKeepAlive(context);
 
   function announceReadyModel(model: Model): void {
     const key = isManifestPending(model)
@@ -39,7 +39,7 @@ export function createDownloadSlice(
     { ...context, records },
     {
       onTransfer(transfer) {
-        updatePresence(
+        updateKeepAlive(
           transfer,
           transfer === null ? undefined : records.get(transfer.modelId),
         );

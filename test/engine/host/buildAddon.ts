@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import * as fs from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { basename, join, resolve } from 'node:path';
-import { withFileLock } from './fileLock';
+import { runWithFileLock } from './fileLock';
 import {
   ADDON_PATH,
   CACHE_DIRECTORY,
@@ -74,7 +74,7 @@ function compileAddon(): void {
 export async function buildAddon(): Promise<void> {
   const key = getBuildKey();
   fs.mkdirSync(CACHE_DIRECTORY, { recursive: true });
-  await withFileLock(join(CACHE_DIRECTORY, 'build.lock'), () => {
+  await runWithFileLock(join(CACHE_DIRECTORY, 'build.lock'), () => {
     if (!isBuilt(key)) {
       compileAddon();
       fs.writeFileSync(KEY_PATH, key);

@@ -33,7 +33,7 @@ function tryLock(path: string): boolean {
 }
 
 /** Runs `action` while no other process holds the lock at `path`. */
-export async function withFileLock(
+export async function runWithFileLock(
   path: string,
   action: () => void,
 ): Promise<void> {

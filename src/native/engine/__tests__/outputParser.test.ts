@@ -15,14 +15,14 @@ const QWEN = {
   thinking_end_tag: '</think>',
 };
 
-function parse(format, ...deltas: string[]) {
+function parseDeltas(format, ...deltas: string[]) {
   const parser = createOutputParser(getOutputSyntax(format));
   deltas.forEach(parser.append);
   return parser.finish();
 }
 
 test('separates the reasoning from the answer and trims both', () => {
-  expect(parse(QWEN, '<think>\nHm.\n</think>\n\nA\n\nB\n')).toEqual({
+  expect(parseDeltas(QWEN, '<think>\nHm.\n</think>\n\nA\n\nB\n')).toEqual({
     reasoning: 'Hm.',
     text: 'A\n\nB',
     hasToolCall: false,
@@ -32,7 +32,7 @@ test('separates the reasoning from the answer and trims both', () => {
 test('starts in the reasoning when the prompt has opened it', () => {
   const format = { ...QWEN, prompt: `${QWEN.prompt}<think>\n` };
 
-  expect(parse(format, 'Hm.</think>Yes')).toMatchObject({
+  expect(parseDeltas(format, 'Hm.</think>Yes')).toMatchObject({
     reasoning: 'Hm.',
     text: 'Yes',
   });
@@ -46,28 +46,30 @@ test('holds back the possible start of a marker', () => {
 });
 
 test('releases held text at the end', () => {
-  expect(parse(QWEN, 'a <').text).toBe('a <');
+  expect(parseDeltas(QWEN, 'a <').text).toBe('a <');
 });
 
 test('removes a stray marker', () => {
-  expect(parse(GEMMA, 'Hi<channel|><|turn>').text).toBe('Hi');
+  expect(parseDeltas(GEMMA, 'Hi<channel|><|turn>').text).toBe('Hi');
 });
 
 test('keeps a preserved token that is no control token', () => {
-  expect(parse(QWEN, 'Write <function=name>').text).toBe(
+  expect(parseDeltas(QWEN, 'Write <function=name>').text).toBe(
     'Write <function=name>',
   );
 });
 
 test('hides everything from the start of a tool call', () => {
-  expect(parse(QWEN, 'Wait.<tool_call>{"a"</tool_call>more')).toMatchObject({
+  expect(
+    parseDeltas(QWEN, 'Wait.<tool_call>{"a"</tool_call>more'),
+  ).toMatchObject({
     text: 'Wait.',
     hasToolCall: true,
   });
 });
 
 test('a tool call marker inside the reasoning is no call', () => {
-  expect(parse(QWEN, '<think>Use <tool_call>?</think>No')).toMatchObject({
+  expect(parseDeltas(QWEN, '<think>Use <tool_call>?</think>No')).toMatchObject({
     text: 'No',
     hasToolCall: false,
   });
@@ -89,7 +91,7 @@ test('the result does not depend on how the output is split into tokens', () => 
   fc.assert(
     fc.property(fc.array(fc.constantFrom(...pieces)), parts => {
       const text = parts.join('');
-      expect(parse(GEMMA, ...text)).toEqual(parse(GEMMA, text));
+      expect(parseDeltas(GEMMA, ...text)).toEqual(parseDeltas(GEMMA, text));
     }),
     { seed: 1 },
   );

@@ -12,12 +12,12 @@ const PARAMETERS = {
   required: ['city'],
 };
 
-function parse(value) {
+function parseValue(value) {
   return parseToolArguments(JSON.stringify(value), PARAMETERS);
 }
 
 test('converts a scalar that differs from its type only by quotes', () => {
-  expect(parse({ city: 10115, days: '3', tags: [1] })).toEqual({
+  expect(parseValue({ city: 10115, days: '3', tags: [1] })).toEqual({
     city: '10115',
     days: 3,
     tags: ['1'],
@@ -25,11 +25,13 @@ test('converts a scalar that differs from its type only by quotes', () => {
 });
 
 test('treats null as an omitted argument', () => {
-  expect(parse({ city: 'Oslo', days: null })).toEqual({ city: 'Oslo' });
+  expect(parseValue({ city: 'Oslo', days: null })).toEqual({ city: 'Oslo' });
 });
 
 test('drops an argument that the tool does not declare', () => {
-  expect(parse({ city: 'Oslo', history: 'private' })).toEqual({ city: 'Oslo' });
+  expect(parseValue({ city: 'Oslo', history: 'private' })).toEqual({
+    city: 'Oslo',
+  });
 });
 
 test('applies the default of an omitted argument', () => {
@@ -49,7 +51,7 @@ test.each([
   [{ city: 'Oslo', tags: [{}] }, 'tags[0]'],
   [['Oslo'], 'arguments'],
 ])('tells the model which part of %j is invalid', (value, field) => {
-  expect(captureError(() => parse(value))).toMatchObject({
+  expect(captureError(() => parseValue(value))).toMatchObject({
     code: 'toolArgumentsInvalid',
     message: expect.stringContaining(`${field}:`),
   });

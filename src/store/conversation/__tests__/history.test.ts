@@ -9,7 +9,7 @@ async function createConversations(chat, questions) {
   return ids;
 }
 
-function search(chat, query) {
+function searchHistory(chat, query) {
   return chat.getChat().searchHistory(query, new AbortController().signal);
 }
 
@@ -80,7 +80,7 @@ test('finds text in a message regardless of case and accents', async () => {
   const chat = await startChat();
   await chat.completeTurn('Where to?', 'Try the Café Lumière.');
 
-  expect(await search(chat, 'cafe lumiere')).toMatchObject([
+  expect(await searchHistory(chat, 'cafe lumiere')).toMatchObject([
     { excerpt: 'Try the Café Lumière.' },
   ]);
 });
@@ -91,7 +91,7 @@ test('finds a conversation by its new title', async () => {
 
   chat.getChat().renameConversation(id, ' Orchard plan ');
 
-  expect(await search(chat, 'orchard')).toMatchObject([
+  expect(await searchHistory(chat, 'orchard')).toMatchObject([
     { conversation: { id, title: 'Orchard plan' } },
   ]);
 });

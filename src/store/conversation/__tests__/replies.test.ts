@@ -1,3 +1,4 @@
+import { getNoticeError } from '../../../../test/helpers/testRuntime';
 import { CHECKPOINT_INTERVAL_MS } from '../../../services/storage/checkpoints';
 import { createWords, startChat } from './conversationTestKit';
 
@@ -179,7 +180,7 @@ test('refuses a message that exceeds the context and keeps it as the draft', asy
 
   await getChat().sendMessage(text);
 
-  expect(stores.notices.getState().notice.error.code).toBe('promptTooLong');
+  expect(getNoticeError({ stores }).code).toBe('promptTooLong');
   expect(getChat()).toMatchObject({ draft: text, conversation: null });
 });
 
@@ -190,7 +191,7 @@ test('keeps the draft when the message cannot be saved', async () => {
 
   await getChat().sendMessage('Hello');
 
-  expect(stores.notices.getState().notice.error.code).toBe('saveFailed');
+  expect(getNoticeError({ stores }).code).toBe('saveFailed');
   expect(getChat().draft).toBe('Hello');
 });
 

@@ -1,12 +1,12 @@
 import {
   getGeneratedModel,
   getModel,
-  getNoticeError,
   startDownload,
   waitForRetries,
 } from '../../../../test/helpers/modelLibrary';
 import {
   flushPromises,
+  getNoticeError,
   startRuntime,
   startRuntimeWithModel,
 } from '../../../../test/helpers/testRuntime';

@@ -1,13 +1,13 @@
 import {
   getGeneratedModel,
   getModel,
-  getNoticeError,
   getRangeStarts,
   startDownload,
   waitForRetries,
 } from '../../../../test/helpers/modelLibrary';
 import {
   flushPromises,
+  getNoticeError,
   startRuntime,
 } from '../../../../test/helpers/testRuntime';
 

@@ -127,13 +127,13 @@ test('removes the written chunks when the disk fills up midway', async () => {
 test('leaves nothing behind when the import is cancelled', async () => {
   const { services, pickWavFile, getState } = await startScribe();
   const { decode } = services.audioDecoder;
-  const gate = createDeferred();
+  const heldCall = createDeferred();
   services.audioDecoder.decode = (...args) =>
-    gate.promise.then(() => decode(...args));
+    heldCall.promise.then(() => decode(...args));
   await pickWavFile({ durationSec: 1 });
 
   getState().cancelCapture();
-  gate.resolve();
+  heldCall.resolve();
   await flushPromises();
 
   expect([

@@ -5,6 +5,7 @@ import {
 } from '../../../../test/helpers/audioScribe';
 import {
   flushPromises,
+  getNoticeError,
   startRuntime,
 } from '../../../../test/helpers/testRuntime';
 import { createTestServices } from '../../../../test/helpers/testServices';
@@ -178,5 +179,5 @@ test('reports audio that cannot be played', async () => {
 
   await getState().startPlayback(transcripts[0]);
 
-  expect(stores.notices.getState().notice.error.code).toBe('playbackFailed');
+  expect(getNoticeError({ stores }).code).toBe('playbackFailed');
 });

@@ -3,7 +3,10 @@ import {
   addScribeControls,
   startScribe,
 } from '../../../../test/helpers/audioScribe';
-import { flushPromises } from '../../../../test/helpers/testRuntime';
+import {
+  flushPromises,
+  getNoticeError,
+} from '../../../../test/helpers/testRuntime';
 import {
   createTestServices,
   installModel,
@@ -207,16 +210,16 @@ test('does not call a chunk done when it ran to the token limit', async () => {
 test('reports a text that could not be stored, and still shows it', async () => {
   const { engine, services, stores, pickWavFile, getTranscript } =
     await startScribe();
-  const gate = engine.holdNext('generate');
+  const heldCall = engine.holdNext('generate');
   engine.queueReply('One.');
   await pickWavFile({ durationSec: 1 });
 
   services.storage.isWriteFailing = true;
-  gate.resolve();
+  heldCall.resolve();
   await flushPromises();
 
-  expect([
-    stores.notices.getState().notice.error.code,
-    getTranscript().text,
-  ]).toEqual(['saveFailed', 'One.']);
+  expect([getNoticeError({ stores }).code, getTranscript().text]).toEqual([
+    'saveFailed',
+    'One.',
+  ]);
 });

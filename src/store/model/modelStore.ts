@@ -1,14 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { removeOrphanFiles } from '../services/models/modelFiles';
-import { mergeModels } from '../services/models/modelList';
-import { createModelRecords } from '../services/models/modelRecords';
-import { createCatalogSlice } from './model/catalogSlice';
-import { createDownloadSlice } from './model/downloadSlice';
-import { createImportSlice } from './model/importSlice';
-import type { ModelState } from './model/modelState';
-import type { StoreContext } from './storeContext';
-
-export type { ModelState };
+import { removeOrphanFiles } from '../../services/models/modelFiles';
+import { mergeModels } from '../../services/models/modelList';
+import { createModelRecords } from '../../services/models/modelRecords';
+import { createCatalogSlice } from './catalogSlice';
+import { createDownloadSlice } from './downloadSlice';
+import { createImportSlice } from './importSlice';
+import type { ModelState } from './modelState';
+import type { StoreContext } from '../storeContext';
 
 export function createModelStore(context: StoreContext): StoreApi<ModelState> {
   const { storage, fileSystem } = context.services;

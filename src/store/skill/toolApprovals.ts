@@ -1,11 +1,11 @@
 import {
   isConfirmable,
   type ActionConfirmation,
-} from '../services/actions/actionConfirmation';
-import type { ToolApproval } from '../types/toolPayload';
-import type { ToolCallContext } from '../types/tools';
-import { subscribeToAbort } from '../utils/abort';
-import { AppError } from '../utils/appError';
+} from '../../services/actions/actionConfirmation';
+import type { ToolApproval } from '../../types/toolPayload';
+import type { ToolCallContext } from '../../types/tools';
+import { subscribeToAbort } from '../../utils/abort';
+import { AppError } from '../../utils/appError';
 
 export interface ApprovalState {
   /** The open question of each running tool call, by message id. */

@@ -1,12 +1,12 @@
-import { createDeferred } from '../../../dev/standIns/deferred';
-import nightWalk from '../../../docs/examples/night-walk.json';
-import { createManifest } from '../../../test/helpers/skillManifests';
+import { createDeferred } from '../../../../dev/standIns/deferred';
+import nightWalk from '../../../../docs/examples/night-walk.json';
+import { createManifest } from '../../../../test/helpers/skillManifests';
 import {
   createToolReply,
   startSkillRuntime,
-} from '../../../test/helpers/skillRuntime';
-import { flushPromises } from '../../../test/helpers/testRuntime';
-import { MAX_TOOL_CALL_COUNT } from '../../services/conversations/generateReply';
+} from '../../../../test/helpers/skillRuntime';
+import { flushPromises } from '../../../../test/helpers/testRuntime';
+import { MAX_TOOL_CALL_COUNT } from '../../../services/conversations/generateReply';
 
 const HAIKU = createManifest({
   name: 'haiku',

@@ -1,29 +1,29 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { createWikipediaClient } from '../api/wikipedia';
+import { createWikipediaClient } from '../../api/wikipedia';
 import {
   createActionConfirmation,
   type ActionConfirmation,
-} from '../services/actions/actionConfirmation';
+} from '../../services/actions/actionConfirmation';
 import {
   fetchSkill,
   type FetchSkillOptions,
-} from '../services/skills/fetchSkill';
-import { createSkillPreview } from '../services/skills/skillPreview';
+} from '../../services/skills/fetchSkill';
+import { createSkillPreview } from '../../services/skills/skillPreview';
 import {
   createSkillRecords,
   type SkillRecords,
-} from '../services/skills/skillRecords';
-import { downloadThumbnail } from '../services/skills/thumbnails';
+} from '../../services/skills/skillRecords';
+import { downloadThumbnail } from '../../services/skills/thumbnails';
 import {
   createToolProvider,
   type ToolEnvironment,
-} from '../services/skills/toolProvider';
-import type { Skill, SkillPreview } from '../types/skill';
-import type { ConsentRequest } from '../types/toolPayload';
-import type { ToolCallContext, ToolProvider } from '../types/tools';
-import { AppError } from '../utils/appError';
-import { createId } from '../utils/id';
-import type { StoreContext } from './storeContext';
+} from '../../services/skills/toolProvider';
+import type { Skill, SkillPreview } from '../../types/skill';
+import type { ConsentRequest } from '../../types/toolPayload';
+import type { ToolCallContext, ToolProvider } from '../../types/tools';
+import { AppError } from '../../utils/appError';
+import { createId } from '../../utils/id';
+import type { StoreContext } from '../storeContext';
 import { createToolApprovals, type ApprovalState } from './toolApprovals';
 
 /** `confirmAction` and `cancelAction` take the id of the tool message. */

@@ -1,17 +1,17 @@
-import { createJsonResponse } from '../../../dev/hosts/hostHandler';
+import { createJsonResponse } from '../../../../dev/hosts/hostHandler';
 import {
   listRequestedHosts,
   serveUrl,
   startSkillRuntime,
-} from '../../../test/helpers/skillRuntime';
-import { getThumbnailPath } from '../../services/skills/thumbnails';
+} from '../../../../test/helpers/skillRuntime';
+import { getThumbnailPath } from '../../../services/skills/thumbnails';
 
 const SUMMARY_URL =
   'https://en.wikipedia.org/api/rest_v1/page/summary/Eiffel_Tower';
 
 afterEach(() => jest.useRealTimers());
 
-async function lookUp(query, prepare = () => {}) {
+async function searchWikipedia(query, prepare = () => {}) {
   const runtime = await startSkillRuntime();
   prepare(runtime.services);
   await runtime.callTool('search_wikipedia', { query });
@@ -19,7 +19,7 @@ async function lookUp(query, prepare = () => {}) {
 }
 
 test('gives the model the extract of the first search result', async () => {
-  const { engine } = await lookUp('eiffel');
+  const { engine } = await searchWikipedia('eiffel');
 
   expect(engine.requests[1].prompt.messages.at(-1)).toMatchObject({
     role: 'tool',
@@ -28,7 +28,7 @@ test('gives the model the extract of the first search result', async () => {
 });
 
 test('encodes a title that contains a slash', async () => {
-  const { getToolMessage } = await lookUp('AC/DC');
+  const { getToolMessage } = await searchWikipedia('AC/DC');
 
   expect(getToolMessage().toolPayload).toMatchObject({
     title: 'AC/DC',
@@ -37,13 +37,13 @@ test('encodes a title that contains a slash', async () => {
 });
 
 test('skips a disambiguation page', async () => {
-  expect((await lookUp('Mercury')).getToolMessage().toolPayload.title).toBe(
-    'Mercury (planet)',
-  );
+  expect(
+    (await searchWikipedia('Mercury')).getToolMessage().toolPayload.title,
+  ).toBe('Mercury (planet)');
 });
 
 test('treats a search without results as no error', async () => {
-  expect((await lookUp('Xyzzy')).getToolMessage()).toMatchObject({
+  expect((await searchWikipedia('Xyzzy')).getToolMessage()).toMatchObject({
     status: 'done',
     toolPayload: { kind: 'noArticle' },
   });
@@ -51,7 +51,7 @@ test('treats a search without results as no error', async () => {
 
 test('answers without the article after a timeout', async () => {
   jest.useFakeTimers();
-  const { getToolMessage, getConversation } = await lookUp('timeout');
+  const { getToolMessage, getConversation } = await searchWikipedia('timeout');
 
   await jest.advanceTimersByTimeAsync(10_000);
 
@@ -63,7 +63,7 @@ test('answers without the article after a timeout', async () => {
 });
 
 test("reports a network's sign-in page as an unreadable answer", async () => {
-  const { getToolMessage } = await lookUp('eiffel', services =>
+  const { getToolMessage } = await searchWikipedia('eiffel', services =>
     serveUrl(services, SUMMARY_URL, { status: 200, body: '<html>' }),
   );
 
@@ -74,11 +74,13 @@ test("reports a network's sign-in page as an unreadable answer", async () => {
 
 test('retries once after a short Retry-After', async () => {
   jest.useFakeTimers();
-  const { services, getToolMessage } = await lookUp('eiffel', services =>
-    serveUrl(services, SUMMARY_URL, {
-      status: 429,
-      headers: { 'retry-after': '2' },
-    }),
+  const { services, getToolMessage } = await searchWikipedia(
+    'eiffel',
+    services =>
+      serveUrl(services, SUMMARY_URL, {
+        status: 429,
+        headers: { 'retry-after': '2' },
+      }),
   );
   services.hosts.shift();
 
@@ -90,7 +92,7 @@ test('retries once after a short Retry-After', async () => {
 });
 
 test('sends nothing before a long Retry-After has passed', async () => {
-  const { services, callTool } = await lookUp('eiffel', services =>
+  const { services, callTool } = await searchWikipedia('eiffel', services =>
     serveUrl(services, SUMMARY_URL, {
       status: 429,
       headers: { 'retry-after': '60' },
@@ -113,7 +115,7 @@ describe('thumbnail', () => {
   }
 
   test('is stored under the id of its message', async () => {
-    const { services, getToolMessage } = await lookUp('eiffel');
+    const { services, getToolMessage } = await searchWikipedia('eiffel');
 
     expect(
       await services.fileSystem.getSize(getThumbnailPath(getToolMessage().id)),
@@ -121,7 +123,7 @@ describe('thumbnail', () => {
   });
 
   test('is deleted with its conversation', async () => {
-    const { services, getConversation } = await lookUp('eiffel');
+    const { services, getConversation } = await searchWikipedia('eiffel');
 
     await getConversation().deleteConversation(
       getConversation().conversation.id,
@@ -132,7 +134,7 @@ describe('thumbnail', () => {
 
   test('is not stored when its conversation is deleted during the download', async () => {
     jest.useFakeTimers();
-    const { services, getConversation } = await lookUp(
+    const { services, getConversation } = await searchWikipedia(
       'eiffel',
       ({ transport }) => (transport.bytesPerSec = 100_000),
     );
@@ -150,7 +152,7 @@ describe('thumbnail', () => {
   test('does not delay the answer', async () => {
     jest.useFakeTimers();
 
-    const { getConversation } = await lookUp('eiffel', services =>
+    const { getConversation } = await searchWikipedia('eiffel', services =>
       serveThumbnail(services, 'https://upload.wikimedia.org/a.jpg', {
         status: 200,
         ending: 'stall',
@@ -164,7 +166,7 @@ describe('thumbnail', () => {
   });
 
   test('is not stored when the host answers with an error page', async () => {
-    const { services } = await lookUp('eiffel', services =>
+    const { services } = await searchWikipedia('eiffel', services =>
       serveThumbnail(services, 'https://upload.wikimedia.org/a.jpg', {
         status: 404,
         body: 'Gone',
@@ -175,7 +177,7 @@ describe('thumbnail', () => {
   });
 
   test('is never requested outside Wikimedia', async () => {
-    const { services } = await lookUp('eiffel', services =>
+    const { services } = await searchWikipedia('eiffel', services =>
       serveThumbnail(services, 'https://tracker.example/a.jpg', {
         status: 200,
       }),

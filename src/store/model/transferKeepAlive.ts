@@ -7,7 +7,7 @@ import type { StoreContext } from '../storeContext';
 const NOTIFICATION_INTERVAL_MS = 1000;
 
 /** Keeps the screen on and the background service running for as long as it is given a transfer. */
-export function createTransferPresence({
+export function createTransferKeepAlive({
   services,
   keepAwake,
   translator,

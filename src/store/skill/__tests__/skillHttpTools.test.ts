@@ -1,15 +1,15 @@
-import { createRedirect } from '../../../dev/hosts/hostHandler';
-import weather from '../../../docs/examples/weather.json';
+import { createRedirect } from '../../../../dev/hosts/hostHandler';
+import weather from '../../../../docs/examples/weather.json';
 import {
   createHttpTool,
   createManifest,
-} from '../../../test/helpers/skillManifests';
+} from '../../../../test/helpers/skillManifests';
 import {
   listRequestedHosts,
   serveUrl,
   startSkillRuntime,
-} from '../../../test/helpers/skillRuntime';
-import { flushPromises } from '../../../test/helpers/testRuntime';
+} from '../../../../test/helpers/skillRuntime';
+import { flushPromises } from '../../../../test/helpers/testRuntime';
 
 const FORECAST_URL = 'https://weather.example/v1/forecast/Oslo';
 
