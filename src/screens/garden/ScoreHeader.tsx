@@ -44,8 +44,9 @@ export function ScoreHeader({
           </AppText>
         </SpringIn>
       </View>
-      <View style={[styles.summary, isNarrow && styles.fullWidth]}>
-        {ripeCount > 0 && (
+      <View style={styles.summary}>
+        {/* At large text a second line would push the board's last row out of view. */}
+        {ripeCount > 0 && !isNarrow && (
           <StatusPill
             accent="warning"
             label={t('readyCount', { count: ripeCount })}
@@ -88,8 +89,6 @@ export function ScoreHeader({
 
 const styles = StyleSheet.create({
   header: {
-    flexWrap: 'wrap',
-    alignContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -97,7 +96,6 @@ const styles = StyleSheet.create({
   },
   score: { alignSelf: 'flex-start' },
   summary: { flex: 1, gap: SPACING.xs },
-  fullWidth: { flexBasis: '100%' },
   pill: { alignSelf: 'flex-end' },
   tallyScroll: { flexGrow: 0 },
   tally: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.sm },
