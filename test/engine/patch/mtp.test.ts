@@ -63,3 +63,21 @@ test('every follow-up reuses the earlier questions and answers', async () => {
     );
   }
 });
+
+test('drafting on the threads of the model leaves the output unchanged', async () => {
+  const weightsPath = getTestModelPath('twoLetter');
+  const prompt = createChat(['Why?']);
+  const expectedText = await generateCold(
+    await loadTestEngine(weightsPath),
+    prompt,
+    ANSWER_TOKENS,
+  );
+  const engine = await loadTestEngine(weightsPath, {
+    drafterPath: getTestModelPath('drafter'),
+    threadCount: 2,
+  });
+
+  const { text } = await generateGreedily(engine, prompt, ANSWER_TOKENS);
+
+  expect(text).toBe(expectedText);
+});
