@@ -2,7 +2,7 @@ import type { CompletionParams } from 'llama.rn';
 import type { GenerationParams } from '../../types/model';
 
 /** Prompt tokens between two checks for a stop. Smaller batches evaluate more slowly. */
-const GENERATION_BATCH_TOKENS = 128;
+const GENERATION_BATCH_TOKENS = 256;
 export const PREFILL_BATCH_TOKENS = 64;
 
 export const MTP_CONFIG = { type: 'draft-mtp', n_max: 3 } as const;
