@@ -2,7 +2,8 @@ import type { i18n } from 'i18next';
 import type { StoreApi } from 'zustand/vanilla';
 import type { AppServices } from '../types/services';
 import { createActionStore, type ActionState } from './actionStore';
-import { createBenchmarkStore, type BenchmarkState } from './benchmarkStore';
+import type { BenchmarkState } from './benchmark/benchmarkState';
+import { createBenchmarkStore } from './benchmark/benchmarkStore';
 import type { ConversationState } from './conversation/conversationState';
 import { createConversationStore } from './conversation/conversationStore';
 import { createStoreContext } from './createStoreContext';
@@ -18,7 +19,8 @@ import type { SettingsState } from './settingsStore';
 import { createSkillStore, type SkillState } from './skill/skillStore';
 import { createStorageStore, type StorageState } from './storageStore';
 import type { StoreContext } from './storeContext';
-import { createTranscriptStore, type TranscriptState } from './transcriptStore';
+import type { TranscriptState } from './transcript/transcriptState';
+import { createTranscriptStore } from './transcript/transcriptStore';
 
 export interface AppStores {
   notices: StoreApi<NoticeState>;

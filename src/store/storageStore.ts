@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DIRECTORIES } from '../config/directories';
 import type { ConversationState } from './conversation/conversationState';
 import type { StoreContext } from './storeContext';
-import type { TranscriptState } from './transcriptStore';
+import type { TranscriptState } from './transcript/transcriptState';
 
 export type StorageKind = 'conversations' | 'recordings' | 'promptCache';
 

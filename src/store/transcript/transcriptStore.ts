@@ -1,24 +1,19 @@
 import { createStore } from 'zustand/vanilla';
-import { DIRECTORIES } from '../config/directories';
+import { DIRECTORIES } from '../../config/directories';
 import {
   removeChunkFiles,
   removeOrphanChunks,
-} from '../services/audio/audioFiles';
-import { createTranscriptRecords } from '../services/audio/transcriptRecords';
-import { readOlderRecords } from '../services/storage/readOlderRecords';
-import { createStoredValue } from '../services/storage/storedValue';
-import { scribeOptionsSchema } from '../types/transcript';
-import { reportFailure } from './reportFailure';
-import type { StoreContext } from './storeContext';
-import { createCaptureActions } from './transcript/captureActions';
-import { createPlaybackActions } from './transcript/playbackActions';
-import { createTranscriptionActions } from './transcript/transcriptionActions';
-import type {
-  TranscriptState,
-  TranscriptStore,
-} from './transcript/transcriptState';
-
-export type { TranscriptState };
+} from '../../services/audio/audioFiles';
+import { createTranscriptRecords } from '../../services/audio/transcriptRecords';
+import { readOlderRecords } from '../../services/storage/readOlderRecords';
+import { createStoredValue } from '../../services/storage/storedValue';
+import { scribeOptionsSchema } from '../../types/transcript';
+import { reportFailure } from '../reportFailure';
+import type { StoreContext } from '../storeContext';
+import { createCaptureActions } from './captureActions';
+import { createPlaybackActions } from './playbackActions';
+import { createTranscriptionActions } from './transcriptionActions';
+import type { TranscriptState, TranscriptStore } from './transcriptState';
 
 export function createTranscriptStore(context: StoreContext): TranscriptStore {
   const { storage, fileSystem } = context.services;
