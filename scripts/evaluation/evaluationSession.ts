@@ -3,8 +3,8 @@ import { basename } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import type { NodeStandIns } from '../../dev/standIns/createNodeStandIns';
 import type { AppRuntime } from '../../src/store/createAppStores';
-import type { StoredError } from '../../src/types/conversation';
 import type { ErrorCode } from '../../src/i18n/resources';
+import type { StoredError } from '../../src/types/storedError';
 import { AppError } from '../../src/utils/appError';
 
 /** All paths are absolute. */

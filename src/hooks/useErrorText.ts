@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorText } from '../i18n/getErrorText';
-import type { StoredError } from '../types/conversation';
+import type { StoredError } from '../types/storedError';
 
 export function useErrorText(): (error: StoredError) => string {
   const { i18n } = useTranslation();

@@ -1,5 +1,5 @@
 import type { i18n } from 'i18next';
-import type { StoredError } from '../types/conversation';
+import type { StoredError } from '../types/storedError';
 import type { ErrorCode } from './resources';
 
 /** The user's text for an AppError, or for the code and values that a record kept of one. */

@@ -15,13 +15,13 @@ import {
 import { throttleCheckpoints } from '../services/storage/checkpoints';
 import { readOlderRecords } from '../services/storage/readOlderRecords';
 import { createStoredValue } from '../services/storage/storedValue';
-import type { StoredError } from '../types/conversation';
 import type { Model } from '../types/model';
 import {
   promptDraftSchema,
   type PromptDraft,
   type PromptRun,
 } from '../types/promptRun';
+import type { StoredError } from '../types/storedError';
 import { toAppError } from '../utils/appError';
 import { createId } from '../utils/id';
 import { reportFailure } from './reportFailure';

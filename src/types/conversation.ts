@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { storedErrorSchema } from './storedError';
 
 export const conversationSchema = z.object({
   id: z.string(),
@@ -18,12 +19,6 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 export type ConversationTask = Conversation['task'];
-
-export const storedErrorSchema = z.object({
-  code: z.string(),
-  values: z.record(z.string(), z.union([z.string(), z.number()])),
-});
-export type StoredError = z.infer<typeof storedErrorSchema>;
 
 export const messageSchema = z.object({
   id: z.string(),
@@ -48,4 +43,3 @@ export const messageSchema = z.object({
   error: storedErrorSchema.optional(),
 });
 export type Message = z.infer<typeof messageSchema>;
-export type JsonValue = z.core.util.JSONType;

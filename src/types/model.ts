@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { storedErrorSchema } from './conversation';
+import { storedErrorSchema } from './storedError';
 
 export const TASKS = [
   'skills',

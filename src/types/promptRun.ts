@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { storedErrorSchema } from './conversation';
 import { generationParamsSchema } from './model';
+import { storedErrorSchema } from './storedError';
 
 export const PROMPT_TEMPLATES = [
   'rewrite',

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { JsonValue } from './conversation';
+import type { JsonValue } from './json';
 
 export const MAX_SKILL_BYTES = 64 * 1024;
 export const MAX_PARAMETER_DEPTH = 4;

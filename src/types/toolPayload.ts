@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { storedErrorSchema } from './conversation';
 import { actionRequestSchema, type ActionRequest } from './deviceAction';
+import { storedErrorSchema } from './storedError';
 
 const summarySchema = z.object({
   title: z.string(),

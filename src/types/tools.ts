@@ -1,5 +1,5 @@
-import type { JsonValue } from './conversation';
 import type { ToolCall, ToolDeclaration } from './engine';
+import type { JsonValue } from './json';
 
 export interface ToolResult {
   /** What the model reads. The pipeline cuts it to a token budget. */

@@ -1,5 +1,5 @@
 import type { ErrorCode } from '../i18n/resources';
-import type { StoredError } from '../types/conversation';
+import type { StoredError } from '../types/storedError';
 
 /** Interpolated into the user's text for the code. */
 export type ErrorValues = Record<string, string | number>;

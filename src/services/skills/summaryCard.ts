@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { JsonValue } from '../../types/conversation';
+import type { JsonValue } from '../../types/json';
 import type { ToolArguments } from '../../types/skill';
 import type { Summary } from '../../types/toolPayload';
 

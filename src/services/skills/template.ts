@@ -1,4 +1,4 @@
-import type { JsonValue } from '../../types/conversation';
+import type { JsonValue } from '../../types/json';
 import type { ToolArguments } from '../../types/skill';
 
 const PLACEHOLDER_PATTERN = /\{([A-Za-z][\w-]*)\}/g;

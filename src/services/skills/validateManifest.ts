@@ -1,4 +1,4 @@
-import type { JsonValue } from '../../types/conversation';
+import type { JsonValue } from '../../types/json';
 import {
   manifestSchema,
   type DeviceTool,
