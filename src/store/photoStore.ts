@@ -5,13 +5,13 @@ import { toAppError } from '../utils/appError';
 import type { ConversationState } from './conversation/conversationState';
 import type { StoreContext } from './storeContext';
 
-/** Why a way to get a photo is closed; the screen then offers the other one. */
-export type PhotoObstacle =
+/** Why the camera or the gallery is unavailable; the screen then offers the other one. */
+export type PhotoAccessError =
   'cameraDenied' | 'photosDenied' | 'cameraUnavailable';
 
 /** Gets a photo from the camera or the gallery and starts an Ask Image conversation with it. */
 export interface PhotoState {
-  obstacle: PhotoObstacle | null;
+  accessError: PhotoAccessError | null;
   isPreparing: boolean;
   /** A normalized capture that waits for "Use photo" or "Retake". */
   capturePath: string | null;
@@ -51,22 +51,22 @@ export function createPhotoStore(
     }
 
     return {
-      obstacle: null,
+      accessError: null,
       isPreparing: false,
       capturePath: null,
 
       async requestCamera() {
-        const obstacles = {
+        const errorsByResult = {
           granted: null,
           denied: 'cameraDenied',
           unavailable: 'cameraUnavailable',
         } as const;
-        const obstacle = obstacles[await permissions.request('camera')];
-        set({ obstacle });
-        return obstacle === null;
+        const accessError = errorsByResult[await permissions.request('camera')];
+        set({ accessError });
+        return accessError === null;
       },
 
-      reportCameraUnavailable: () => set({ obstacle: 'cameraUnavailable' }),
+      reportCameraUnavailable: () => set({ accessError: 'cameraUnavailable' }),
 
       async capturePhoto(camera, isFlashEnabled) {
         if (get().isPreparing) {
@@ -109,7 +109,7 @@ export function createPhotoStore(
         isPicking = true;
         try {
           const isAllowed = (await permissions.request('photos')) === 'granted';
-          set({ obstacle: isAllowed ? null : 'photosDenied' });
+          set({ accessError: isAllowed ? null : 'photosDenied' });
           const file = isAllowed ? await pickers.pickPhoto() : null;
           if (file !== null) {
             const photoPath = await preparePhoto(path =>

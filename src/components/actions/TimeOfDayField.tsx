@@ -2,10 +2,11 @@ import { setHours } from 'date-fns/setHours';
 import { setMinutes } from 'date-fns/setMinutes';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
-import { FONTS, MAX_FONT_SCALE } from '../../theme/typography';
+import { FONTS } from '../../theme/typography';
+import { useFontScale } from '../../theme/useFontScale';
 import { AppText } from '../shared/AppText';
 import { BareInput } from '../shared/BareInput';
 import { parseRangeInput } from '../shared/parseRangeInput';
@@ -26,7 +27,7 @@ function TimePartInput({
   onChange,
 }: TimePartInputProps): ReactElement {
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const [pendingText, setPendingText] = useState<string | null>(null);
 
   // Every keystroke is applied: a number pad has no return key.

@@ -2,11 +2,12 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Container } from '../../services/markdown/blocks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/tokens';
-import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
+import { TYPOGRAPHY } from '../../theme/typography';
+import { useFontScale } from '../../theme/useFontScale';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../visual/Icon';
 import { AppearanceContext } from './appearance';
@@ -54,7 +55,7 @@ export const ContainerGutter = memo(function ContainerGutter({
 }: ContainerGutterProps): ReactElement {
   const styles = useStyles();
   const { variant } = useContext(AppearanceContext);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   if (container.kind === 'quote') {
     return <View style={styles.quoteBar} />;
   }

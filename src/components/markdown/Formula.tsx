@@ -9,7 +9,8 @@ import { SvgXml } from 'react-native-svg';
 import { typesetFormula } from '../../services/markdown/typesetFormula';
 import { getToneColor } from '../../theme/themes';
 import { SPACING } from '../../theme/tokens';
-import { MAX_FONT_SCALE, TYPOGRAPHY } from '../../theme/typography';
+import { TYPOGRAPHY } from '../../theme/typography';
+import { useFontScale } from '../../theme/useFontScale';
 import { useTheme } from '../../theme/useTheme';
 import { AppearanceContext } from './appearance';
 
@@ -38,7 +39,8 @@ export function Formula({
 }: FormulaProps): ReactElement {
   const { variant, tone } = useContext(AppearanceContext);
   const color = getToneColor(useTheme(), tone);
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const fontScale = useFontScale();
   const formula = useMemo(
     () => typesetFormula(tex, isDisplay),
     [tex, isDisplay],
@@ -47,10 +49,7 @@ export function Formula({
     return fallback;
   }
   const maxWidth = isBlock ? Infinity : windowWidth * MAX_INLINE_WIDTH_FRACTION;
-  const fontSize =
-    TYPOGRAPHY[variant].fontSize *
-    FORMULA_SCALE *
-    Math.min(fontScale, MAX_FONT_SCALE);
+  const fontSize = TYPOGRAPHY[variant].fontSize * FORMULA_SCALE * fontScale;
   const emSize = Math.min(fontSize, maxWidth / formula.widthEm);
   const size = {
     width: formula.widthEm * emSize,

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
-import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { getLinkTarget } from '../../services/markdown/linkTarget';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { AppError } from '../../utils/appError';
 
 interface MarkdownLinkProps {
   href: string;
@@ -16,23 +15,13 @@ export function MarkdownLink({
   children,
 }: MarkdownLinkProps): ReactElement {
   const styles = useStyles();
-  const { links } = useServices();
-  const showError = useAppStore('notices', state => state.showError);
+  const openLink = useOpenLink();
   const url = getLinkTarget(href);
   if (url === null) {
     return <>{children}</>;
   }
-  const openLink = async (): Promise<void> => {
-    if (!(await links.openUrl(url))) {
-      throw new AppError('linkUnavailable', 'No app handles the link');
-    }
-  };
   return (
-    <Text
-      role="link"
-      style={styles.link}
-      onPress={() => openLink().catch(showError)}
-    >
+    <Text role="link" style={styles.link} onPress={() => openLink(url)}>
       {children}
     </Text>
   );

@@ -5,7 +5,7 @@ import {
   useMemo,
   type ReactElement,
 } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import {
   MEASURED_LINE_COUNT,
   measureColumns,
@@ -14,7 +14,7 @@ import {
 } from '../../services/markdown/tableCells';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII, SPACING } from '../../theme/tokens';
-import { MAX_FONT_SCALE } from '../../theme/typography';
+import { useFontScale } from '../../theme/useFontScale';
 import { AppText } from '../shared/AppText';
 import { AppearanceContext } from './appearance';
 import { GroupedList } from './GroupedList';
@@ -39,7 +39,7 @@ const TableRow = memo(function TableRow({
 }: TableRowProps): ReactElement {
   const styles = useStyles();
   const { tone } = useContext(AppearanceContext);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const cells = splitTableRow(line);
   return (
     <View

@@ -46,9 +46,9 @@ export function InterruptedLoadPanel(): ReactElement | null {
   };
 
   const { backend, contextLength } = interruptedLoad.settings;
-  const remedies: ButtonProps[] = [];
+  const recoveryActions: ButtonProps[] = [];
   if (backend === 'gpu') {
-    remedies.push({
+    recoveryActions.push({
       label: t('interruptedLoad.useCpu'),
       onPress: () => loadWithOverrides({ backend: 'cpu' }),
     });
@@ -58,7 +58,7 @@ export function InterruptedLoadPanel(): ReactElement | null {
       MIN_RECOVERY_CONTEXT_LENGTH,
       Math.floor(contextLength / 2),
     );
-    remedies.push({
+    recoveryActions.push({
       label: t('interruptedLoad.useSmallerContext'),
       onPress: () => loadWithOverrides({ contextLength: smallerLength }),
     });
@@ -69,12 +69,12 @@ export function InterruptedLoadPanel(): ReactElement | null {
       kind="warning"
       title={t('interruptedLoad.title', { name: model.name })}
       message={t(
-        remedies.length > 0
+        recoveryActions.length > 0
           ? 'interruptedLoad.message'
           : 'interruptedLoad.messageWithoutRemedy',
       )}
       actions={[
-        ...remedies,
+        ...recoveryActions,
         {
           label: t('interruptedLoad.dismiss'),
           variant: 'text',

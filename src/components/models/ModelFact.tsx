@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAppStore, useServices } from '../../hooks/useAppContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { SPACING } from '../../theme/tokens';
 import type { Model } from '../../types/model';
-import { AppError } from '../../utils/appError';
 import { parseUrl } from '../../utils/url';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
@@ -33,16 +32,9 @@ export function ModelFact({ label, children }: ModelFactProps): ReactElement {
 
 export function LicenseFact({ model }: { model: Model }): ReactElement {
   const { t } = useTranslation('models');
-  const { links } = useServices();
-  const showError = useAppStore('notices', state => state.showError);
+  const openLink = useOpenLink();
   const { licenseUrl } = model;
   const license = model.license || t('facts.licenseUnknown');
-
-  async function openLicense(url: string): Promise<void> {
-    if (!(await links.openUrl(url))) {
-      throw new AppError('linkUnavailable', 'No handler for the license URL');
-    }
-  }
 
   return (
     <ModelFact label={t('facts.license')}>
@@ -53,7 +45,7 @@ export function LicenseFact({ model }: { model: Model }): ReactElement {
           variant="text"
           label={license}
           aria-label={t('facts.licenseLabel', { license })}
-          onPress={() => openLicense(licenseUrl).catch(showError)}
+          onPress={() => openLink(licenseUrl)}
           style={styles.link}
         />
       )}

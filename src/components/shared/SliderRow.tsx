@@ -1,11 +1,12 @@
 import Slider from '@react-native-community/slider';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import type { AccentName } from '../../theme/themes';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/tokens';
-import { FONTS, MAX_FONT_SCALE } from '../../theme/typography';
+import { FONTS } from '../../theme/typography';
+import { useFontScale } from '../../theme/useFontScale';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { BareInput } from './BareInput';
@@ -41,7 +42,7 @@ export function SliderRow({
   const { t } = useTranslation();
   const { colors, accents } = useTheme();
   const styles = useStyles();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const range = { min, max, fractionDigits: step < 1 ? 2 : 0 };
   /** The field's text while the user types or drags. */
   const [pendingText, setPendingText] = useState<string | null>(null);

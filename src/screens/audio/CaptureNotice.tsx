@@ -19,7 +19,7 @@ import { useScribeActions } from './useScribeActions';
 export function CaptureNotice(): ReactElement | null {
   const { t } = useTranslation(['audio', 'common']);
   const getErrorText = useErrorText();
-  const { pickRecording, saveKeptRecording, cancelCapture } =
+  const { pickRecording, retrySaveRecording, cancelCapture } =
     useScribeActions();
   const capture = useAppStore('transcripts', state =>
     state.capture.status === 'recording' ? null : state.capture,
@@ -39,7 +39,7 @@ export function CaptureNotice(): ReactElement | null {
       />
     );
   }
-  if (capture?.status === 'failed' && capture.isRecordingKept) {
+  if (capture?.status === 'failed' && capture.hasUnsavedRecording) {
     return (
       <NoticePanel
         kind="error"
@@ -51,7 +51,7 @@ export function CaptureNotice(): ReactElement | null {
             label: t('common:retry'),
             variant: 'filled',
             accent: 'audio',
-            onPress: saveKeptRecording,
+            onPress: retrySaveRecording,
           },
         ]}
       />

@@ -45,7 +45,7 @@ function getRecorderStatus({
   if (capture.status === 'recording' || capture.status === 'denied') {
     return capture.status;
   }
-  return capture.status === 'failed' && capture.isRecordingKept
+  return capture.status === 'failed' && capture.hasUnsavedRecording
     ? 'unsaved'
     : 'ready';
 }

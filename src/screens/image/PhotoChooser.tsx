@@ -11,11 +11,11 @@ import { PermissionPanel } from '../../components/shared/PermissionPanel';
 import { TASK_VISUALS } from '../../components/visual/taskVisuals';
 import { useAppStore } from '../../hooks/useAppContext';
 
-/** Offers the camera and the gallery. When one is closed, it says why and offers the other. */
+/** Offers the camera and the gallery. When one is unavailable, it says why and offers the other. */
 export function PhotoChooser(): ReactElement {
   const { t } = useTranslation('image');
   const navigation = useNavigation();
-  const obstacle = useAppStore('photo', state => state.obstacle);
+  const accessError = useAppStore('photo', state => state.accessError);
   const isPreparing = useAppStore('photo', state => state.isPreparing);
   const requestCamera = useAppStore('photo', state => state.requestCamera);
   const pickPhoto = useAppStore('photo', state => state.pickPhoto);
@@ -36,8 +36,8 @@ export function PhotoChooser(): ReactElement {
     isBusy: isPreparing,
     onPress: pickPhoto,
   };
-  const isCameraClosed =
-    obstacle === 'cameraDenied' || obstacle === 'cameraUnavailable';
+  const isCameraBlocked =
+    accessError === 'cameraDenied' || accessError === 'cameraUnavailable';
 
   return (
     <EmptyState
@@ -45,9 +45,13 @@ export function PhotoChooser(): ReactElement {
       title={t('chooser.title')}
       message={t('chooser.message')}
     >
-      {obstacle === 'cameraDenied' && <PermissionPanel permission="camera" />}
-      {obstacle === 'photosDenied' && <PermissionPanel permission="photos" />}
-      {obstacle === 'cameraUnavailable' && (
+      {accessError === 'cameraDenied' && (
+        <PermissionPanel permission="camera" />
+      )}
+      {accessError === 'photosDenied' && (
+        <PermissionPanel permission="photos" />
+      )}
+      {accessError === 'cameraUnavailable' && (
         <NoticePanel
           kind="warning"
           icon={CameraOff}
@@ -55,10 +59,10 @@ export function PhotoChooser(): ReactElement {
           message={t('chooser.noCameraMessage')}
         />
       )}
-      <Button {...(isCameraClosed ? galleryAction : cameraAction)} />
+      <Button {...(isCameraBlocked ? galleryAction : cameraAction)} />
       <Button
         variant="outlined"
-        {...(isCameraClosed ? cameraAction : galleryAction)}
+        {...(isCameraBlocked ? cameraAction : galleryAction)}
       />
     </EmptyState>
   );

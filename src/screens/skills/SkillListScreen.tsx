@@ -52,7 +52,6 @@ export function SkillListScreen({
         }}
       />
       <BottomBar>
-        {' '}
         <ButtonRow>
           <Button
             variant="outlined"

@@ -1,19 +1,14 @@
 import { useAppStore, useServices } from '../../hooks/useAppContext';
-import { AppError } from '../../utils/appError';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { createOfflineError } from '../../services/network/sendRequest';
 
-/** Returns a function that opens a URL in the browser, or shows why it cannot. */
+/** Like `useOpenLink`, but shows "Needs internet" while offline. */
 export function useOpenWebPage(): (url: string) => void {
-  const { links, network } = useServices();
+  const { network } = useServices();
   const showError = useAppStore('notices', state => state.showError);
-
-  async function openWebPage(url: string): Promise<void> {
-    if (!network.getStatus().isOnline) {
-      throw new AppError('offline', 'The device has no network connection');
-    }
-    if (!(await links.openUrl(url))) {
-      throw new AppError('linkUnavailable', 'No app handles the URL');
-    }
-  }
-
-  return url => void openWebPage(url).catch(showError);
+  const openLink = useOpenLink();
+  return url =>
+    network.getStatus().isOnline
+      ? openLink(url)
+      : showError(createOfflineError());
 }

@@ -35,7 +35,7 @@ export function createCaptureActions(
   let cancellation = new AbortController();
   let recordingEnd = new AbortController();
   /** Held until it is stored, so that a full disk does not lose it. */
-  let keptRecording: Recording | null = null;
+  let unsavedRecording: Recording | null = null;
 
   /** Late updates of a cancelled capture must not reach the next one. */
   function setCapture(capture: Capture, signal: AbortSignal): void {
@@ -49,7 +49,7 @@ export function createCaptureActions(
     recording: Recording,
     signal: AbortSignal,
   ): Promise<StoredAudio> {
-    keptRecording = recording;
+    unsavedRecording = recording;
     setCapture({ status: 'waiting' }, signal);
     const audio = await writeChunkFiles(fileSystem, id, recording, { signal });
     return { ...audio, wasInterrupted: recording.wasInterrupted };
@@ -123,7 +123,7 @@ export function createCaptureActions(
       await removeChunkFiles(fileSystem, id, audio.chunks.length);
       throw error;
     }
-    keptRecording = null;
+    unsavedRecording = null;
     store.setState(({ transcripts }) => ({
       transcripts: [transcript, ...transcripts],
       openTranscriptId: id,
@@ -148,10 +148,14 @@ export function createCaptureActions(
     } catch (cause) {
       const error = toAppError(cause);
       if (error.code === 'audioSilent' || error.code === 'audioTooShort') {
-        keptRecording = null;
+        unsavedRecording = null;
       }
       setCapture(
-        { status: 'failed', error, isRecordingKept: keptRecording !== null },
+        {
+          status: 'failed',
+          error,
+          hasUnsavedRecording: unsavedRecording !== null,
+        },
         signal,
       );
     } finally {
@@ -168,7 +172,7 @@ export function createCaptureActions(
   function cancelCapture(): void {
     cancellation.abort();
     recordingEnd.abort();
-    keptRecording = null;
+    unsavedRecording = null;
     store.setState({ capture: { status: 'idle' } });
   }
 
@@ -178,8 +182,8 @@ export function createCaptureActions(
     pickRecording: () => startCapture(acquireFromFile),
     finishRecording: () => recordingEnd.abort(),
     cancelCapture,
-    async saveKeptRecording() {
-      const recording = keptRecording;
+    async retrySaveRecording() {
+      const recording = unsavedRecording;
       if (recording !== null && store.getState().capture.status === 'failed') {
         await runCapture((id, signal) => writeRecording(id, recording, signal));
       }

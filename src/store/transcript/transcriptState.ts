@@ -11,8 +11,8 @@ export type Capture =
   | ({ status: 'recording' } & RecordingProgress)
   | { status: 'importing'; progress: number; fileName?: string }
   | { status: 'denied' }
-  /** With `isRecordingKept`, the samples are still in memory and `saveKeptRecording` can store them. */
-  | { status: 'failed'; error: AppError; isRecordingKept: boolean };
+  /** With `hasUnsavedRecording`, the samples are still in memory and `retrySaveRecording` can store them. */
+  | { status: 'failed'; error: AppError; hasUnsavedRecording: boolean };
 
 /** The running transcription. Its streaming text stays out of the stored record until the chunk ends. */
 export interface TranscriptionJob {
@@ -33,7 +33,7 @@ export interface CaptureActions {
   finishRecording(): void;
   /** Resolves when the picked file has been transcribed or refused. */
   pickRecording(): Promise<void>;
-  saveKeptRecording(): Promise<void>;
+  retrySaveRecording(): Promise<void>;
   /** Discards the running recording or import, or dismisses its failure. */
   cancelCapture(): void;
 }
@@ -85,7 +85,7 @@ export function isScribeBusy({ capture, job }: TranscriptData): boolean {
   return (
     job !== null ||
     (capture.status === 'failed'
-      ? capture.isRecordingKept
+      ? capture.hasUnsavedRecording
       : capture.status !== 'idle' && capture.status !== 'denied')
   );
 }

@@ -8,7 +8,7 @@ import {
   test,
 } from '../helpers/preview';
 
-async function download(page: Page, modelName: string) {
+async function downloadModel(page: Page, modelName: string) {
   await getButton(page, `Download ${modelName}`).click();
   await page.getByRole('button', { name: 'Download', exact: true }).click();
   await expect(
@@ -37,7 +37,7 @@ test('first run', async ({ page }) => {
 test('first download', async ({ page }) => {
   await launchApp(page);
   await slowDownTransfers(page);
-  await download(page, 'Gemma 4 E2B');
+  await downloadModel(page, 'Gemma 4 E2B');
   await page.waitForTimeout(2000);
   await captureState(page, 'home-downloading');
   await getButton(page, 'Mobile Actions').click();
@@ -86,11 +86,11 @@ test('download states', async ({ page }) => {
   await launchApp(page, ['lowMemory', 'wrongChecksum']);
   await getButton(page, 'Models').click();
   await captureState(page, 'models-catalog');
-  await download(page, 'Qwen3 0.6B');
+  await downloadModel(page, 'Qwen3 0.6B');
   await expect(getButton(page, 'Retry download of Qwen3 0.6B')).toBeVisible();
   await slowDownTransfers(page);
-  await download(page, 'Qwen3 1.7B');
-  await download(page, 'Gemma 3 1B');
+  await downloadModel(page, 'Qwen3 1.7B');
+  await downloadModel(page, 'Gemma 3 1B');
   await page.waitForTimeout(1500);
   await captureState(page, 'models-downloads');
   await page.evaluate(() =>
@@ -174,7 +174,7 @@ test('text-only model', async ({ page }) => {
         : send(request);
   });
   await getButton(page, 'Models').click();
-  await download(page, 'Gemma 4 E2B');
+  await downloadModel(page, 'Gemma 4 E2B');
   await expect(getButton(page, 'Retry download of Gemma 4 E2B')).toBeVisible({
     timeout: 30_000,
   });

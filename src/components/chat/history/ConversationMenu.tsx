@@ -45,14 +45,6 @@ export function ConversationMenu({
     }
   };
 
-  const saveTitle = (newTitle: string): void => {
-    try {
-      renameConversation(id, newTitle);
-    } catch (error) {
-      showError(error);
-    }
-  };
-
   return (
     <>
       <OptionSheet
@@ -74,7 +66,7 @@ export function ConversationMenu({
       <RenameSheet
         isOpen={openSheet === 'rename'}
         initialTitle={title}
-        onRename={saveTitle}
+        onRename={newTitle => renameConversation(id, newTitle)}
         onClose={closeSheet}
       />
       <ConfirmSheet

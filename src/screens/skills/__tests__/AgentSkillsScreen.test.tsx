@@ -18,7 +18,7 @@ const QUESTION = 'Who designed the Eiffel Tower?';
 
 beforeEach(() => setWindowSize(PHONE_WINDOW));
 
-function goOffline(services) {
+function disconnectNetwork(services) {
   return actAndFlush(() => services.network.setStatus({ isOnline: false }));
 }
 
@@ -33,7 +33,7 @@ async function reopenConversation(app, prepare) {
 describe('Wikipedia card', () => {
   test('says "Needs internet" offline, and the model still answers', async () => {
     const { user, services } = await renderAgentSkills();
-    await goOffline(services);
+    await disconnectNetwork(services);
 
     await askWithSkills(user, QUESTION);
 
@@ -121,7 +121,7 @@ describe('map card', () => {
 
   test('says "Needs internet" offline', async () => {
     const { user, services } = await renderMapCard();
-    await goOffline(services);
+    await disconnectNetwork(services);
 
     await pressButton(user, /in the map app$/);
 

@@ -61,7 +61,7 @@ test.each([
     expect(getState().capture).toMatchObject({
       status: 'failed',
       error: { code },
-      isRecordingKept: false,
+      hasUnsavedRecording: false,
     });
     expect(services.fileSystem.getPaths('audio')).toEqual([]);
   },
@@ -96,11 +96,11 @@ test.each([
     await recordSpeech(30);
     expect(getState().capture).toMatchObject({
       error: { code: 'saveFailed' },
-      isRecordingKept: true,
+      hasUnsavedRecording: true,
     });
 
     setDiskFull(services, false);
-    await getState().saveKeptRecording();
+    await getState().retrySaveRecording();
 
     expect(services.fileSystem.getPaths('audio')).toEqual([
       getTranscript().audioUri,
