@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { removeOrphanFiles } from '../../services/models/modelFiles';
 import { mergeModels } from '../../services/models/modelList';
 import { createModelRecords } from '../../services/models/modelRecords';
+import type { StoreContext } from '../storeContext';
 import { createCatalogSlice } from './catalogSlice';
 import { createDownloadSlice } from './downloadSlice';
 import { createImportSlice } from './importSlice';
 import type { ModelState } from './modelState';
-import type { StoreContext } from '../storeContext';
 
 export function createModelStore(context: StoreContext): StoreApi<ModelState> {
   const { storage, fileSystem } = context.services;
