@@ -63,8 +63,10 @@ export function MessageList({
   );
 
   const listRef = useRef<FlashListRef<MessageRowData>>(null);
+  // FlashList's own scrollToEnd scrolls after a timer, which can undo a scroll that the user has begun since.
   const scrollToEnd = useCallback(
-    () => listRef.current?.scrollToEnd({ animated: false }),
+    () =>
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false }),
     [],
   );
   const { listProps, isAwayFromEnd, startFollowing, stopFollowing } =

@@ -9,11 +9,13 @@ import type {
 const END_DISTANCE = 48;
 /** Absorbs the rounding of scroll offsets. */
 const OFFSET_TOLERANCE = 2;
+const FRAME_MS = 16;
 
 interface FollowEnd {
   /** Spread into the list. */
   listProps: Pick<
     ScrollViewProps,
+    | 'scrollEventThrottle'
     | 'onScroll'
     | 'onScrollBeginDrag'
     | 'onScrollEndDrag'
@@ -52,6 +54,8 @@ export function useFollowEnd(scrollToEnd: () => void): FollowEnd {
 
   const listProps = useMemo<FollowEnd['listProps']>(
     () => ({
+      // A scroll upwards is found by comparing consecutive offsets, so none may be skipped.
+      scrollEventThrottle: FRAME_MS,
       onScroll({
         nativeEvent: { contentOffset, contentSize, layoutMeasurement },
       }: NativeSyntheticEvent<NativeScrollEvent>) {

@@ -29,7 +29,7 @@ export function CommandScroll({
   useEffect(startFollowing, [latestEntryId, startFollowing]);
 
   return (
-    <ScreenScroll ref={scrollRef} scrollEventThrottle={16} {...listProps}>
+    <ScreenScroll ref={scrollRef} {...listProps}>
       {children}
     </ScreenScroll>
   );

@@ -61,7 +61,7 @@ export function TranscriptPane({
   }, [isResumable]);
 
   return (
-    <ScreenScroll ref={scrollRef} scrollEventThrottle={16} {...listProps}>
+    <ScreenScroll ref={scrollRef} {...listProps}>
       <PlayerPanel transcript={transcript} />
       {wasInterrupted && <NoticePanel message={t('transcript.interrupted')} />}
       {isResumable && <ResumeNotice transcript={transcript} />}
