@@ -5,11 +5,14 @@ import { useAppStore } from '../../hooks/useAppContext';
 import { useConversation } from '../../hooks/useConversation';
 import { SPACING } from '../../theme/tokens';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { useBreakpoint } from '../../theme/useBreakpoint';
 import type { ConversationTask } from '../../types/conversation';
 import { AppText } from '../shared/AppText';
 import { ProgressBar } from '../visual/ProgressBar';
 
 const WARNING_FRACTION = 0.85;
+/** On a narrower window the token counts do not fit beside the chips. */
+const MIN_COUNT_WINDOW_WIDTH = 340;
 
 /** How much of the loaded model's context the open conversation occupies. */
 export function ContextMeter({
@@ -18,6 +21,7 @@ export function ContextMeter({
   task: ConversationTask;
 }): ReactElement | null {
   const { t } = useTranslation('chat');
+  const { width } = useBreakpoint();
   const storedTokenCount = useConversation(
     task,
     state => state.conversation?.contextTokenCount ?? 0,
@@ -40,7 +44,9 @@ export function ContextMeter({
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.count}
       >
-        {`${tokenCount}/${contextLength}`}
+        {width < MIN_COUNT_WINDOW_WIDTH
+          ? `${Math.round(fraction * 100)}%`
+          : `${tokenCount}/${contextLength}`}
       </AppText>
       <ProgressBar
         progress={fraction}
@@ -54,7 +60,7 @@ export function ContextMeter({
 
 const styles = StyleSheet.create({
   meter: {
-    minWidth: 56,
+    minWidth: 40,
     gap: 2,
     marginLeft: 'auto',
     paddingBottom: SPACING.xs,
