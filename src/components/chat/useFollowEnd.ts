@@ -37,6 +37,7 @@ export function useFollowEnd(scrollToEnd: () => void): FollowEnd {
     offset: 0,
     contentHeight: 0,
     viewportHeight: 0,
+    viewportWidth: 0,
   }).current;
 
   const updateAwayState = useCallback(() => {
@@ -61,8 +62,12 @@ export function useFollowEnd(scrollToEnd: () => void): FollowEnd {
       }: NativeSyntheticEvent<NativeScrollEvent>) {
         const distance =
           contentSize.height - layoutMeasurement.height - contentOffset.y;
+        // After a rotation the list corrects its own offset while the rows are measured again.
+        const isScrolledUp =
+          contentOffset.y < scroll.offset &&
+          layoutMeasurement.width === scroll.viewportWidth;
         // Shrinking content also lowers the offset, but leaves the list at its end.
-        if (contentOffset.y < scroll.offset && distance > OFFSET_TOLERANCE) {
+        if (isScrolledUp && distance > OFFSET_TOLERANCE) {
           scroll.isFollowing = false;
         } else if (distance <= END_DISTANCE) {
           scroll.isFollowing = true;
@@ -70,6 +75,7 @@ export function useFollowEnd(scrollToEnd: () => void): FollowEnd {
         scroll.offset = contentOffset.y;
         scroll.contentHeight = contentSize.height;
         scroll.viewportHeight = layoutMeasurement.height;
+        scroll.viewportWidth = layoutMeasurement.width;
         updateAwayState();
       },
       onScrollBeginDrag() {

@@ -124,12 +124,12 @@ describe('while a reply grows', () => {
   const VIEWPORT_HEIGHT = 600;
   const scrollToEnd = ScrollView.prototype.scrollToEnd;
 
-  function scrollList(offset) {
+  function scrollList(offset, width = 400) {
     fireEvent.scroll(screen.getByLabelText('Conversation'), {
       nativeEvent: {
         contentOffset: { x: 0, y: offset },
-        contentSize: { width: 400, height: 2000 },
-        layoutMeasurement: { width: 400, height: VIEWPORT_HEIGHT },
+        contentSize: { width, height: 2000 },
+        layoutMeasurement: { width, height: VIEWPORT_HEIGHT },
       },
     });
   }
@@ -168,6 +168,15 @@ describe('while a reply grows', () => {
     await growContent();
 
     expect(scrollToEnd).not.toHaveBeenCalled();
+  });
+
+  test('a list whose offset a rotation lowered still follows it', async () => {
+    await renderAtEnd();
+    scrollList(800, 700);
+
+    await growContent();
+
+    expect(scrollToEnd).toHaveBeenCalled();
   });
 
   test('the jump button makes the list follow again', async () => {
